@@ -1,0 +1,5 @@
+pytest_plugins = [
+    "tests.fixtures.application",
+    "tests.fixtures.database",
+    "tests.fixtures.real_data",
+]

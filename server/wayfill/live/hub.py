@@ -1,0 +1,53 @@
+"""Listens for change events and hands them to this process's WebSocket clients."""
+
+import asyncio
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import psycopg
+
+from wayfill.database import CONNECT_TIMEOUT_S
+from wayfill.live.events import CHANNEL, EVENT_ADAPTER
+from wayfill.live.subscription import Subscription
+
+logger = logging.getLogger(__name__)
+
+RECONNECT_DELAY_S = 1
+
+
+class LiveHub:
+    def __init__(self, libpq_url: str) -> None:
+        self._libpq_url = libpq_url
+        self._subscriptions: set[Subscription] = set()
+
+    @contextmanager
+    def open_subscription(self) -> Iterator[Subscription]:
+        subscription = Subscription()
+        self._subscriptions.add(subscription)
+        try:
+            yield subscription
+        finally:
+            self._subscriptions.remove(subscription)
+
+    async def forward_events(self) -> None:
+        """Forward events until cancelled, reconnecting whenever the database connection drops."""
+        while True:
+            try:
+                await self._forward_until_disconnected()
+            except psycopg.OperationalError:
+                logger.warning("Lost the LISTEN connection; retrying in %d s", RECONNECT_DELAY_S)
+                await asyncio.sleep(RECONNECT_DELAY_S)
+
+    async def _forward_until_disconnected(self) -> None:
+        async with await psycopg.AsyncConnection.connect(
+            self._libpq_url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_S, keepalives_idle=30
+        ) as connection:
+            await connection.execute(f"LISTEN {CHANNEL}")
+            # Events published while no connection was listening are lost.
+            for subscription in self._subscriptions:
+                subscription.request_refresh()
+            async for notification in connection.notifies():
+                event = EVENT_ADAPTER.validate_json(notification.payload)
+                for subscription in self._subscriptions:
+                    subscription.add_event(event)

@@ -1,0 +1,19 @@
+"""The production entry point, which `wayfill serve` runs."""
+
+from fastapi import FastAPI
+from pydantic import SecretStr
+
+from wayfill.application import create_app
+from wayfill.basemap.google import GoogleBasemap
+from wayfill.clock import get_system_time
+from wayfill.settings import ApiSettings, load_settings
+
+
+class ProductionSettings(ApiSettings):
+    google_maps_api_key: SecretStr
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings(ProductionSettings)
+    basemap = GoogleBasemap(settings.google_maps_api_key.get_secret_value(), get_system_time)
+    return create_app(settings, basemap)

@@ -1,0 +1,6 @@
+"""Imports every domain's models, so that `metadata` describes the whole database."""
+
+import wayfill.rate_limits.models  # noqa: F401
+from wayfill.database import Base
+
+metadata = Base.metadata

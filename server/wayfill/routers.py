@@ -1,0 +1,11 @@
+"""Every router of the API."""
+
+from wayfill.basemap.router import router as basemap_router
+from wayfill.health.router import router as health_router
+from wayfill.live.router import router as live_router
+
+ROUTERS = [
+    basemap_router,
+    health_router,
+    live_router,
+]

@@ -1,0 +1,43 @@
+"""Settings, read from the environment."""
+
+from pydantic import Field, FilePath, HttpUrl, PostgresDsn, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class SettingsError(Exception):
+    """An environment variable is missing or invalid."""
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that every process needs: API, CLI, workers and migrations."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: PostgresDsn
+
+
+class ApiSettings(DatabaseSettings):
+    valhalla_url: HttpUrl
+    secret_key: SecretStr = Field(min_length=32)
+    cors_origins: list[str] = []
+    database_pool_size: int = Field(default=10, ge=1)
+    is_demo_data: bool = False
+
+    google_maps_api_key: SecretStr | None = None
+    google_logo_path: FilePath | None = None
+    tile_requests_per_minute: int = Field(default=600, ge=1)
+
+
+def load_settings[SettingsT: BaseSettings](settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class` from the environment.
+
+    Raises `SettingsError` naming each offending variable but not its value, which may be a secret.
+    """
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [
+            f"{'_'.join(map(str, detail['loc'])).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        raise SettingsError(f"Fix these environment variables: {'; '.join(problems)}") from None
