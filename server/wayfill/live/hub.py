@@ -19,16 +19,17 @@ RECONNECT_DELAY_S = 1
 class LiveHub:
     def __init__(self, libpq_url: str) -> None:
         self._libpq_url = libpq_url
-        self._subscriptions: set[Subscription] = set()
+        self.subscriptions: set[Subscription] = set()
+        self.is_listening = False
 
     @contextmanager
     def open_subscription(self) -> Iterator[Subscription]:
         subscription = Subscription()
-        self._subscriptions.add(subscription)
+        self.subscriptions.add(subscription)
         try:
             yield subscription
         finally:
-            self._subscriptions.remove(subscription)
+            self.subscriptions.remove(subscription)
 
     async def forward_events(self) -> None:
         """Forward events until cancelled, reconnecting whenever the database connection drops."""
@@ -36,6 +37,7 @@ class LiveHub:
             try:
                 await self._forward_until_disconnected()
             except psycopg.OperationalError:
+                self.is_listening = False
                 logger.warning("Lost the LISTEN connection; retrying in %d s", RECONNECT_DELAY_S)
                 await asyncio.sleep(RECONNECT_DELAY_S)
 
@@ -45,9 +47,10 @@ class LiveHub:
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # Events published while no connection was listening are lost.
-            for subscription in self._subscriptions:
+            for subscription in self.subscriptions:
                 subscription.request_refresh()
+            self.is_listening = True
             async for notification in connection.notifies():
                 event = EVENT_ADAPTER.validate_json(notification.payload)
-                for subscription in self._subscriptions:
+                for subscription in self.subscriptions:
                     subscription.add_event(event)
