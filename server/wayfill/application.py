@@ -11,10 +11,12 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from wayfill.basemap.provider import Basemap
+from wayfill.body_limit import BodyLimitMiddleware
 from wayfill.clock import Clock, get_system_time
 from wayfill.database import build_libpq_url, create_api_engine
 from wayfill.errors import ErrorResponse, add_error_handlers
 from wayfill.live.hub import LiveHub
+from wayfill.observability.requests import RequestRecorderMiddleware
 from wayfill.routers import ROUTERS
 from wayfill.settings import ApiSettings
 
@@ -58,6 +60,7 @@ def create_app(settings: ApiSettings, basemap: Basemap, clock: Clock = get_syste
     app.state.settings = settings
     app.state.basemap = basemap
     app.state.clock = clock
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_prefix={})
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,
@@ -65,4 +68,5 @@ def create_app(settings: ApiSettings, basemap: Basemap, clock: Clock = get_syste
         allow_methods=["*"],
         allow_headers=["Authorization"],
     )
+    app.add_middleware(RequestRecorderMiddleware)
     return app

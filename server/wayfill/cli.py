@@ -6,6 +6,7 @@ from pathlib import Path
 import typer
 import uvicorn
 
+from wayfill.observability.logs import LOGGING_CONFIG
 from wayfill.settings import SettingsError, load_settings
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
@@ -15,7 +16,7 @@ cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 
 
 @cli.command("serve")
-def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Run the production API."""
     # Imported here, so that the other commands start without loading the web application.
     from wayfill.main import ProductionSettings
@@ -29,7 +30,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         factory=True,
         host=host,
         port=port,
-        workers=workers,
+        log_config=LOGGING_CONFIG,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         # Query strings hold users' positions.
         access_log=False,

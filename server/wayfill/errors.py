@@ -18,6 +18,14 @@ logger = logging.getLogger(__name__)
 # SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 UNAVAILABLE_SQLSTATE_CLASSES = ("08", "53", "57")
 
+# Codes of the errors that FastAPI and middleware raise as `HTTPException`.
+HTTP_ERROR_CODES = {
+    HTTPStatus.UNAUTHORIZED: "UNAUTHORIZED",
+    HTTPStatus.NOT_FOUND: "NOT_FOUND",
+    HTTPStatus.METHOD_NOT_ALLOWED: "METHOD_NOT_ALLOWED",
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "BODY_TOO_LARGE",
+}
+
 
 class ErrorResponse(ApiModel):
     code: str
@@ -85,7 +93,8 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         status = HTTPStatus(error.status_code)
-        return ApiError(status, status.name, error.detail, headers=error.headers).build_response()
+        code = HTTP_ERROR_CODES.get(status, "BAD_REQUEST")
+        return ApiError(status, code, error.detail, headers=error.headers).build_response()
 
     @app.exception_handler(PoolTimeoutError)
     async def handle_pool_timeout(_request: Request, _error: PoolTimeoutError) -> JSONResponse:

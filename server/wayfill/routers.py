@@ -3,9 +3,11 @@
 from wayfill.basemap.router import router as basemap_router
 from wayfill.health.router import router as health_router
 from wayfill.live.router import router as live_router
+from wayfill.observability.router import router as observability_router
 
 ROUTERS = [
     basemap_router,
     health_router,
     live_router,
+    observability_router,
 ]
