@@ -9,7 +9,7 @@ from contextlib import contextmanager
 from pathlib import Path
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
-CACHE_DIRECTORY = Path(os.environ.get("DEV_CACHE_DIR", SERVER_DIRECTORY / ".cache")).resolve()
+CACHE_DIRECTORY = Path(os.environ.get("XDG_CACHE_HOME") or Path.home() / ".cache") / "wayfill"
 
 
 def hash_files(paths: Iterable[Path]) -> str:

@@ -40,7 +40,7 @@ def build_tiles(extract_path: Path) -> Path:
 
 
 @contextmanager
-def run_valhalla(extract_path: Path, *, thread_count: int = 2) -> Iterator[str]:
+def run_valhalla(extract_path: Path, *, thread_count: int = 4) -> Iterator[str]:
     """Serve routes for `extract_path` on a free loopback port and yield the service's URL."""
     tile_directory = build_tiles(extract_path)
     with tempfile.TemporaryDirectory(prefix="valhalla-") as directory_name:

@@ -1,0 +1,1 @@
+"""The demo region and the steps that load it through the real importers."""

@@ -1,0 +1,1 @@
+"""Deterministic generator of a schematic Lake Constance as an OSM extract."""
