@@ -2,4 +2,5 @@ pytest_plugins = [
     "tests.fixtures.application",
     "tests.fixtures.database",
     "tests.fixtures.real_data",
+    "tests.fixtures.valhalla",
 ]
