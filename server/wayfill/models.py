@@ -1,5 +1,6 @@
 """Imports every domain's models, so that `metadata` describes the whole database."""
 
+import wayfill.chargers.models
 import wayfill.rate_limits.models  # noqa: F401
 from wayfill.database import Base
 

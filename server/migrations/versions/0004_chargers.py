@@ -25,7 +25,7 @@ def build_site_columns() -> list[sa.Column[Any]]:
         sa.Column("lng", sa.Double, nullable=False),
         sa.Column(
             "location",
-            Geography("POINT", spatial_index=False),
+            Geography("POINT", srid=4326, spatial_index=False),
             sa.Computed("ST_SetSRID(ST_MakePoint(lng, lat), 4326)::geography", persisted=True),
             nullable=False,
         ),

@@ -40,7 +40,7 @@ class SiteColumns:
     lat: Mapped[float] = mapped_column(Double)
     lng: Mapped[float] = mapped_column(Double)
     location: Mapped[WKBElement] = mapped_column(
-        Geography("POINT", spatial_index=False), Computed(LOCATION_SQL, persisted=True)
+        Geography("POINT", srid=4326, spatial_index=False), Computed(LOCATION_SQL, persisted=True)
     )
     opening_hours: Mapped[str | None]
     """In OpenStreetMap's syntax."""
