@@ -1,0 +1,24 @@
+"""Every import format and post-import step."""
+
+from wayfill.borders.importing import BORDERS_FORMAT
+from wayfill.feeds.errors import FeedError
+from wayfill.feeds.formats import FeedFormat, ImportStep
+from wayfill.fuel.formats import FUEL_FORMATS
+from wayfill.osm.formats import OSM_FORMAT
+
+FORMATS: tuple[FeedFormat, ...] = (
+    OSM_FORMAT,
+    BORDERS_FORMAT,
+    *FUEL_FORMATS,
+)
+
+POST_IMPORT_STEPS: tuple[ImportStep, ...] = ()
+"""Rebuild derived data after the merges. Each step checks `context.target_names`."""
+
+
+def get_format(name: str) -> FeedFormat:
+    for feed_format in FORMATS:
+        if feed_format.name == name:
+            return feed_format
+    known_names = ", ".join(feed_format.name for feed_format in FORMATS)
+    raise FeedError(f"unknown format {name!r}; expected one of {known_names}")

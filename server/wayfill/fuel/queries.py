@@ -1,0 +1,127 @@
+"""The SQL of the fuel endpoints. Statements are built once; values are bound parameters."""
+
+from functools import cache
+from typing import Any
+
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    DateTime,
+    Double,
+    Select,
+    Text,
+    and_,
+    bindparam,
+    false,
+    func,
+    literal_column,
+    select,
+    tuple_,
+)
+
+from wayfill.feeds.models import DataSource
+from wayfill.fuel.filters import get_filter_conditions
+from wayfill.fuel.models import FuelPrice, FuelStation, FuelStationRecord
+from wayfill.fuel.schemas import FuelSort
+
+_ORIGIN = func.geography(func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double)))
+_DISTANCE_M = func.ST_Distance(FuelStation.location, _ORIGIN, false(), type_=Double)
+_FRESH_SINCE = bindparam("fresh_since", type_=DateTime(timezone=True))
+
+IS_IN_RADIUS: ColumnElement[bool] = func.ST_DWithin(
+    FuelStation.location, _ORIGIN, bindparam("radius_m", type_=Double), false()
+)
+
+_PRICES_JSON = (
+    select(
+        func.json_agg(
+            func.json_build_object(
+                *(literal_column("'fuelType'"), FuelPrice.fuel_type),
+                *(literal_column("'pricePerUnit'"), FuelPrice.price),
+                *(literal_column("'updatedAt'"), FuelPrice.updated_at),
+                *(literal_column("'level'"), FuelPrice.level),
+                *(literal_column("'isStale'"), FuelPrice.updated_at < _FRESH_SINCE),
+            ),
+            type_=JSON,
+        )
+    )
+    .where(FuelPrice.station_id == FuelStation.id)
+    .scalar_subquery()
+)
+_STATION_COLUMNS = (
+    FuelStation.id,
+    FuelStation.name,
+    FuelStation.operator,
+    FuelStation.lat,
+    FuelStation.lng,
+    FuelStation.street,
+    FuelStation.postcode,
+    FuelStation.city,
+    FuelStation.benefit_programme,
+    FuelStation.opening_hours,
+    FuelStation.time_zone,
+    _PRICES_JSON.label("prices"),
+)
+
+STATION_DETAIL = select(
+    *_STATION_COLUMNS,
+    select(func.array_agg(DataSource.attribution.distinct()))
+    .join(FuelStationRecord, FuelStationRecord.source == DataSource.name)
+    .where(FuelStationRecord.station_id == FuelStation.id, DataSource.attribution != "")
+    .scalar_subquery()
+    .label("attributions"),
+).where(
+    FuelStation.id
+    == select(FuelStationRecord.station_id)
+    .where(FuelStationRecord.id == bindparam("record_id"))
+    .scalar_subquery()
+)
+
+NEARBY_OPERATORS = (
+    select(
+        FuelStation.operator_key.label("key"),
+        func.mode().within_group(FuelStation.operator).label("name"),
+        func.count().label("station_count"),
+    )
+    .where(IS_IN_RADIUS, FuelStation.operator_key.is_not(None))
+    .group_by(FuelStation.operator_key)
+    .order_by(func.count().desc(), FuelStation.operator_key)
+)
+
+
+@cache
+def build_list_statement(sort: FuelSort, parameter_names: tuple[str, ...]) -> Select[*tuple[Any, ...]]:
+    """One statement gives a page, the number of all results and their lowest fresh price."""
+    is_fresh = FuelPrice.updated_at >= _FRESH_SINCE
+    matches = (
+        select(
+            FuelStation.id,
+            FuelPrice.price,
+            _DISTANCE_M.label("distance_m"),
+            and_(is_fresh, FuelPrice.price == func.min(FuelPrice.price).filter(is_fresh).over()).label(
+                "is_cheapest"
+            ),
+            func.count().over().label("total_count"),
+        )
+        .join(
+            FuelPrice,
+            and_(FuelPrice.station_id == FuelStation.id, FuelPrice.fuel_type == bindparam("fuel_type")),
+            isouter=sort is FuelSort.DISTANCE,
+        )
+        .where(IS_IN_RADIUS, *get_filter_conditions(parameter_names))
+        .subquery("matches")
+    )
+    sort_columns = ("price", "distance_m", "id") if sort is FuelSort.PRICE else ("distance_m", "id")
+    sort_key = [matches.c[name] for name in sort_columns]
+    page_query = select(matches).order_by(*sort_key).limit(bindparam("row_limit"))
+    if "after_id" in parameter_names:
+        cursor_key = [
+            bindparam(f"after_{name}", type_=Text if name == "id" else Double) for name in sort_columns
+        ]
+        page_query = page_query.where(tuple_(*sort_key) > tuple_(*cursor_key))
+    page = page_query.subquery("page")
+    return (
+        select(*_STATION_COLUMNS, page.c.price, page.c.distance_m, page.c.is_cheapest, page.c.total_count)
+        .join_from(page, FuelStation, FuelStation.id == page.c.id)
+        .order_by(*(page.c[name] for name in sort_columns))
+    )
