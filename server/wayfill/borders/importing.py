@@ -43,7 +43,7 @@ def _parse_geojson_feature(feature: JsonObject) -> Iterator[BorderRecord]:
         geometry = shape(feature["geometry"])
     except (AttributeError, LookupError, TypeError, ValueError, ShapelyError):
         raise RecordError("feature lacks properties or a valid geometry") from None
-    if not isinstance(geometry, Polygon | MultiPolygon) :
+    if not isinstance(geometry, Polygon | MultiPolygon):
         raise RecordError("geometry is not a polygon")
     west, south, east, north = geometry.bounds
     if not (WORLD.contains_position(south, west) and WORLD.contains_position(north, east)):
@@ -69,8 +69,9 @@ def _build_record(properties: JsonObject, geometry: Polygon | MultiPolygon) -> B
 
 def merge_borders(context: ImportContext, *, is_exact: bool) -> None:
     """Replace the staged countries, except that an exact border yields only to an exact one."""
-    codes = context.execute(
-        """
+    codes = (
+        context.execute(
+            """
         INSERT INTO countries (code, name, is_exact, geometry)
         SELECT code, min(name), :is_exact,
                ST_Multi(ST_Union(ST_CollectionExtract(ST_MakeValid(ST_GeomFromWKB(wkb, 4326)), 3)))
@@ -80,8 +81,11 @@ def merge_borders(context: ImportContext, *, is_exact: bool) -> None:
         WHERE excluded.is_exact OR NOT countries.is_exact
         RETURNING code
         """,
-        is_exact=is_exact,
-    ).scalars().all()
+            is_exact=is_exact,
+        )
+        .scalars()
+        .all()
+    )
     context.execute("DELETE FROM country_parts WHERE code = ANY(:codes)", codes=codes)
     context.execute(
         """

@@ -164,7 +164,7 @@ class _Transfer:
     def _check_limits(self, byte_count: int) -> None:
         if byte_count > self._format.max_bytes:
             raise FeedError(
-                f"{self._label}: the file exceeds the size limit of {self._format.max_bytes:,} bytes"
+                f"{self._label}: exceeds the size limit of {self._format.max_bytes:,} bytes"
             )
         if time.monotonic() > self._deadline:
             raise TransientFeedError(

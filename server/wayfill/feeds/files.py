@@ -51,7 +51,9 @@ class FeedFiles(Iterator[BinaryIO]):
         for path in self.iterate_paths():
             with path.open("rb") as file, _translate_archive_errors():
                 for member in _open_members(file, self._max_bytes):
-                    stream = io.BufferedReader(_LimitedReader(member, self._max_bytes), BUFFER_BYTES)
+                    stream = io.BufferedReader(
+                        _LimitedReader(member, self._max_bytes), BUFFER_BYTES
+                    )
                     if not stream.peek(1):
                         raise FileFormatError("the file is empty")
                     yield stream

@@ -30,7 +30,9 @@ def load_items(
 
     for table in tables:
         duplicate_count = delete_duplicates(context.connection, table)
-        context.report.reject_staged(table.label, f"duplicate of other {table.label}", duplicate_count)
+        context.report.reject_staged(
+            table.label, f"duplicate of other {table.label}", duplicate_count
+        )
         context.execute(f"ANALYZE {table.name}")
     # Sorted, so that two imports with several targets cannot deadlock.
     for target_name in sorted(context.target_names):

@@ -68,7 +68,10 @@ def copy_records(connection: Connection, table: StagingTable, records: Iterable[
     columns = ", ".join(f'"{name}"' for name in table.get_column_types())
     driver = cast("psycopg.Connection", connection.connection.driver_connection)
     try:
-        with driver.cursor() as cursor, cursor.copy(f"COPY {table.name} ({columns}) FROM STDIN") as copy:
+        with (
+            driver.cursor() as cursor,
+            cursor.copy(f"COPY {table.name} ({columns}) FROM STDIN") as copy,
+        ):
             for record in records:
                 copy.write_row(record)
     except (psycopg.DataError, UnicodeEncodeError) as error:

@@ -17,7 +17,8 @@ MAX_FRESH_AGE = timedelta(hours=24)
 
 _SCHEDULE_KEY = FuelStation.time_zone + " " + FuelStation.opening_hours
 _CONDITIONS: dict[str, ColumnElement[bool]] = {
-    "operator_keys": FuelStation.operator_key == any_(bindparam("operator_keys", type_=ARRAY(Text))),
+    "operator_keys": FuelStation.operator_key
+    == any_(bindparam("operator_keys", type_=ARRAY(Text))),
     "is_benefit_member": FuelStation.benefit_programme == bindparam("is_benefit_member"),
     "open_schedules": any_(bindparam("open_schedules", type_=ARRAY(Text))) == _SCHEDULE_KEY,
 }

@@ -23,7 +23,8 @@ class StationColumns:
     lat: Mapped[float]
     lng: Mapped[float]
     location: Mapped[WKBElement] = mapped_column(
-        Geography("POINT", spatial_index=False), Computed("ST_Point(lng, lat, 4326)::geography")
+        Geography("POINT", spatial_index=False),
+        Computed("ST_Point(lng, lat, 4326)::geography", persisted=True),
     )
     opening_hours: Mapped[str | None]
     time_zone: Mapped[str]

@@ -24,7 +24,9 @@ from wayfill.fuel.filters import get_filter_conditions
 from wayfill.fuel.models import FuelPrice, FuelStation, FuelStationRecord
 from wayfill.fuel.schemas import FuelSort
 
-_ORIGIN = func.geography(func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double)))
+_ORIGIN = func.geography(
+    func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double))
+)
 _DISTANCE_M = func.ST_Distance(FuelStation.location, _ORIGIN, false(), type_=Double)
 _FRESH_SINCE = bindparam("fresh_since", type_=DateTime(timezone=True))
 
@@ -90,7 +92,9 @@ NEARBY_OPERATORS = (
 
 
 @cache
-def build_list_statement(sort: FuelSort, parameter_names: tuple[str, ...]) -> Select[*tuple[Any, ...]]:
+def build_list_statement(
+    sort: FuelSort, parameter_names: tuple[str, ...]
+) -> Select[*tuple[Any, ...]]:
     """One statement gives a page, the number of all results and their lowest fresh price."""
     is_fresh = FuelPrice.updated_at >= _FRESH_SINCE
     matches = (
@@ -98,14 +102,17 @@ def build_list_statement(sort: FuelSort, parameter_names: tuple[str, ...]) -> Se
             FuelStation.id,
             FuelPrice.price,
             _DISTANCE_M.label("distance_m"),
-            and_(is_fresh, FuelPrice.price == func.min(FuelPrice.price).filter(is_fresh).over()).label(
-                "is_cheapest"
-            ),
+            and_(
+                is_fresh, FuelPrice.price == func.min(FuelPrice.price).filter(is_fresh).over()
+            ).label("is_cheapest"),
             func.count().over().label("total_count"),
         )
         .join(
             FuelPrice,
-            and_(FuelPrice.station_id == FuelStation.id, FuelPrice.fuel_type == bindparam("fuel_type")),
+            and_(
+                FuelPrice.station_id == FuelStation.id,
+                FuelPrice.fuel_type == bindparam("fuel_type"),
+            ),
             isouter=sort is FuelSort.DISTANCE,
         )
         .where(IS_IN_RADIUS, *get_filter_conditions(parameter_names))
@@ -116,12 +123,19 @@ def build_list_statement(sort: FuelSort, parameter_names: tuple[str, ...]) -> Se
     page_query = select(matches).order_by(*sort_key).limit(bindparam("row_limit"))
     if "after_id" in parameter_names:
         cursor_key = [
-            bindparam(f"after_{name}", type_=Text if name == "id" else Double) for name in sort_columns
+            bindparam(f"after_{name}", type_=Text if name == "id" else Double)
+            for name in sort_columns
         ]
         page_query = page_query.where(tuple_(*sort_key) > tuple_(*cursor_key))
     page = page_query.subquery("page")
     return (
-        select(*_STATION_COLUMNS, page.c.price, page.c.distance_m, page.c.is_cheapest, page.c.total_count)
+        select(
+            *_STATION_COLUMNS,
+            page.c.price,
+            page.c.distance_m,
+            page.c.is_cheapest,
+            page.c.total_count,
+        )
         .join_from(page, FuelStation, FuelStation.id == page.c.id)
         .order_by(*(page.c[name] for name in sort_columns))
     )

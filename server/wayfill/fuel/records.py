@@ -97,5 +97,7 @@ def build_price(
 def parse_price(euros: object) -> float:
     price = parse_number(euros, "price")
     if not MIN_PRICE <= price <= MAX_PRICE:
-        raise RecordError(f"price is outside {MIN_PRICE:.2f} to {MAX_PRICE:.2f} EUR", euros, "price")
+        raise RecordError(
+            f"price is outside {MIN_PRICE:.2f} to {MAX_PRICE:.2f} EUR", euros, "price"
+        )
     return round(price, 3)

@@ -17,11 +17,15 @@ from wayfill.osm.features import OsmFeature, OsmStep
 
 def parse_extract(path: Path, steps: Sequence[OsmStep]) -> Iterator[ParsedItem]:
     keys = {key for step in steps for key in step.tags}
-    processor = osmium.FileProcessor(path).with_areas(KeyFilter(*keys)).with_filter(KeyFilter(*keys))
+    processor = (
+        osmium.FileProcessor(path).with_areas(KeyFilter(*keys)).with_filter(KeyFilter(*keys))
+    )
     try:
         for entity in processor:
             # Closed ways arrive as ways and again as areas; relations are used as areas only.
-            if isinstance(entity, Node | Way) or (isinstance(entity, Area) and not entity.from_way()):
+            if isinstance(entity, Node | Way) or (
+                isinstance(entity, Area) and not entity.from_way()
+            ):
                 yield from _parse_entity(entity, steps)
     except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
         raise FileFormatError(f"the file is truncated or not an OSM extract: {error}") from error

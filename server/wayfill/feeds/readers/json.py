@@ -4,7 +4,7 @@ import codecs
 from collections.abc import Iterator
 from typing import Any, BinaryIO
 
-import ijson
+import ijson  # type: ignore[import-untyped]
 
 from wayfill.feeds.errors import FileFormatError
 

@@ -27,7 +27,8 @@ def merge_feed(context: ImportContext, *, is_change_log: bool) -> None:
     context.execute("""
         CREATE TEMPORARY TABLE changed_fuel_stations AS
         SELECT id, lat, lng FROM fuel_stations AS station
-        WHERE source = :source AND NOT EXISTS (SELECT FROM staged_fuel_stations WHERE id = station.id)
+        WHERE source = :source
+          AND NOT EXISTS (SELECT FROM staged_fuel_stations WHERE id = station.id)
     """)
     merge_stations(context, is_osm=False)
     if not is_change_log:

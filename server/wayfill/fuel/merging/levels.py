@@ -15,7 +15,8 @@ _CELL = (
     f"floor(lat / {CELL_HEIGHT_DEGREES})::int AS cell_y, "
     f"floor(lng / {CELL_WIDTH_DEGREES})::int AS cell_x"
 )
-_ROW_REACH = int(RADIUS_KM / (CELL_HEIGHT_DEGREES * KM_PER_DEGREE))
+_ROW_KM = CELL_HEIGHT_DEGREES * KM_PER_DEGREE
+_ROW_REACH = int(RADIUS_KM / _ROW_KM)
 
 # Joined to a row with cell_y and cell_x, this gives near_y and near_x of each cell in the radius.
 _NEARBY_CELLS = f"""
@@ -24,9 +25,9 @@ _NEARBY_CELLS = f"""
                generate_series(cell_x - column_reach, cell_x + column_reach) AS near_x
         FROM (
             SELECT row_offset, floor(
-                sqrt({RADIUS_KM**2} - (row_offset * {CELL_HEIGHT_DEGREES * KM_PER_DEGREE}::float8) ^ 2)
+                sqrt({RADIUS_KM**2} - (row_offset * {_ROW_KM}::float8) ^ 2)
                 / {CELL_WIDTH_DEGREES * KM_PER_DEGREE}::float8
-                / greatest(cosd((cell_y + row_offset / 2.0::float8 + 0.5) * {CELL_HEIGHT_DEGREES}), 0.1)
+                / greatest(cosd(cell_y * {CELL_HEIGHT_DEGREES}::float8), 0.1)
             )::int AS column_reach
             FROM generate_series(-{_ROW_REACH}, {_ROW_REACH}) AS row_offset
         ) AS cell_rows

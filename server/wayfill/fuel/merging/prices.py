@@ -10,7 +10,8 @@ from wayfill.fuel.records import STAGED_PRICES
 def withdraw_missing_prices(context: ImportContext, captured_at: datetime) -> None:
     """Stage a withdrawal for each of the source's prices that the snapshot lacks."""
     existing_count = context.execute("""
-        SELECT count(*) FROM fuel_prices JOIN fuel_stations ON id = station_id WHERE source = :source
+        SELECT count(*) FROM fuel_prices JOIN fuel_stations ON id = station_id
+        WHERE source = :source
     """).scalar_one()
     withdrawn_count = context.execute(
         """
@@ -76,8 +77,8 @@ def _collect_price_events(context: ImportContext) -> None:
                event.price IS DISTINCT FROM lag(event.price, 1, stored.price) OVER timeline
                    AS is_change,
                lead(event.updated_at) OVER timeline IS NULL AS is_latest,
-               (event.price, event.updated_at) IS NOT DISTINCT FROM (stored.price, stored.updated_at)
-                   AS is_stored
+               (event.price, event.updated_at)
+                   IS NOT DISTINCT FROM (stored.price, stored.updated_at) AS is_stored
         FROM preferred AS event LEFT JOIN fuel_prices AS stored USING (station_id, fuel_type)
         WHERE stored.updated_at IS NULL OR event.updated_at >= stored.updated_at
         WINDOW timeline AS (PARTITION BY station_id, fuel_type ORDER BY event.updated_at)

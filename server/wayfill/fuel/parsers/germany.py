@@ -27,11 +27,22 @@ HOLIDAY_INDEX = 7
 
 # Closed and test stations stay in the list, marked only by their name.
 DEAD_STATION_NAME = re.compile(
-    r"\b(gelöscht|geschlossen|nicht mehr aktiv|bitte loeschen|testkasse)\b|^\d*_?test$", re.IGNORECASE
+    r"\b(gelöscht|geschlossen|nicht mehr aktiv|bitte loeschen|testkasse)\b|^\d*_?test$",
+    re.IGNORECASE,
 )
 
 STATION_LAYOUT = CsvLayout(
-    ("uuid", "name", "brand", "street", "house_number", "post_code", "city", "latitude", "longitude")
+    (
+        "uuid",
+        "name",
+        "brand",
+        "street",
+        "house_number",
+        "post_code",
+        "city",
+        "latitude",
+        "longitude",
+    )
 )
 PRICE_LAYOUT = CsvLayout(
     ("date", "station_uuid", *FUEL_TYPES, *(f"{column}change" for column in FUEL_TYPES))

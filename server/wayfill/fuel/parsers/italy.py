@@ -62,7 +62,9 @@ def _parse_station(row: CsvRow) -> Iterator[ParsedItem]:
     yield build_station(
         parse_identifier(row["idimpianto"], "idimpianto"),
         parse_position(row["latitudine"], row["longitudine"], BOUNDS),
-        name=_build_name(tidy_name(row["bandiera"]), tidy_name(row["nome impianto"].replace('"', ""))),
+        name=_build_name(
+            tidy_name(row["bandiera"]), tidy_name(row["nome impianto"].replace('"', ""))
+        ),
         operator=row["bandiera"],
         street=street,
         postcode=postcode,
