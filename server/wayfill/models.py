@@ -1,6 +1,9 @@
 """Imports every domain's models, so that `metadata` describes the whole database."""
 
+import wayfill.borders.models
 import wayfill.chargers.models
+import wayfill.feeds.models
+import wayfill.fuel.models
 import wayfill.rate_limits.models  # noqa: F401
 from wayfill.database import Base
 

@@ -1,12 +1,16 @@
 """Every router of the API."""
 
 from wayfill.basemap.router import router as basemap_router
+from wayfill.coverage.router import router as coverage_router
+from wayfill.fuel.router import router as fuel_router
 from wayfill.health.router import router as health_router
 from wayfill.live.router import router as live_router
 from wayfill.observability.router import router as observability_router
 
 ROUTERS = [
     basemap_router,
+    coverage_router,
+    fuel_router,
     health_router,
     live_router,
     observability_router,

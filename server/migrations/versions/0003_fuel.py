@@ -22,7 +22,7 @@ def create_station_table(table_name: str, *extra_columns: SchemaItem) -> None:
         sa.Column("lng", sa.Double, nullable=False),
         sa.Column(
             "location",
-            Geography("POINT", spatial_index=False),
+            Geography("POINT", srid=4326, spatial_index=False),
             sa.Computed("ST_Point(lng, lat, 4326)::geography", persisted=True),
             nullable=False,
         ),
