@@ -1,0 +1,22 @@
+import { configureApi } from '@/api/client';
+import { registerApp } from '@/registerApp';
+
+import { getVisibleMap, PreviewMap } from './PreviewMap';
+import { previewOptions } from './previewOptions';
+import { createSimulatedLocation } from './simulatedLocation';
+
+const location = createSimulatedLocation(previewOptions.position, previewOptions.permission);
+
+/** Available as `window.wayfill` in the browser console and in end-to-end tests. */
+const previewControls = {
+  setPosition: location.setPosition,
+  setPermission: location.setPermission,
+  getMap: getVisibleMap,
+};
+Object.assign(window, { wayfill: previewControls });
+
+configureApi({ baseUrl: previewOptions.apiUrl });
+registerApp({
+  MapView: PreviewMap,
+  location,
+});

@@ -1,0 +1,15 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /\/server\/\.venv\//,
+  /\/\.cache\/jest\//,
+].flat();
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,33 @@
+import markerCampsite from '../../../assets/map/marker-campsite.png';
+import markerCharger from '../../../assets/map/marker-charger.png';
+import markerClub from '../../../assets/map/marker-club.png';
+import markerDestination from '../../../assets/map/marker-destination.png';
+import markerFuel from '../../../assets/map/marker-fuel.png';
+import markerPitch from '../../../assets/map/marker-pitch.png';
+import pillCharger from '../../../assets/map/pill-charger.png';
+import pillHigh from '../../../assets/map/pill-high.png';
+import pillLow from '../../../assets/map/pill-low.png';
+import pillMid from '../../../assets/map/pill-mid.png';
+import pillMuted from '../../../assets/map/pill-muted.png';
+import pillTint from '../../../assets/map/pill-tint.png';
+import vehicle from '../../../assets/map/vehicle.png';
+
+/** The `icon-size` that draws a map image at its design size; the files have 3 pixels per point. */
+export const MAP_ICON_SIZE = 1 / 3;
+
+/** The images that `npm run generate:images` draws, by their name in `icon-image`. */
+export const mapImages = {
+  'marker-campsite': markerCampsite,
+  'marker-charger': markerCharger,
+  'marker-club': markerClub,
+  'marker-destination': markerDestination,
+  'marker-fuel': markerFuel,
+  'marker-pitch': markerPitch,
+  'pill-charger': pillCharger,
+  'pill-high': pillHigh,
+  'pill-low': pillLow,
+  'pill-mid': pillMid,
+  'pill-muted': pillMuted,
+  'pill-tint': pillTint,
+  vehicle: vehicle,
+};

@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/theme';
+
+import { Button } from './Button';
+import { IconTile } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ icon, color, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <View className="grow items-center justify-center gap-4 px-6 py-8">
+      <IconTile icon={icon} color={color} size={64} />
+      <View className="max-w-sm gap-1.5">
+        <Text role="heading" variant="title3" className="text-center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="footnote" color="secondary" className="text-center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Button label={action.label} className="min-w-40" onPress={() => action.onPress()} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+import { deviceLocation } from './deviceLocation';
+import type { Services } from './index';
+import { NativeMapView } from './NativeMapView';
+
+export const deviceServices: Services = {
+  MapView: NativeMapView,
+  location: deviceLocation,
+};

@@ -1,0 +1,20 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { LocationService } from './location';
+import type { MapViewProps } from './mapView';
+
+/** Platform capabilities. Each entry point provides its own implementations. */
+export interface Services {
+  MapView: ComponentType<MapViewProps>;
+  location: LocationService;
+}
+
+const ServicesContext = createContext<Services | null>(null);
+
+export const ServicesProvider = ServicesContext.Provider;
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices must be called inside ServicesProvider.');
+  return services;
+}

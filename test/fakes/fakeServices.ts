@@ -1,0 +1,14 @@
+import type { Services } from '@/services';
+import type { LocationPermission } from '@/services/location';
+
+import { createSimulatedLocation } from '../../dev/simulatedLocation';
+import { FakeMapView } from './FakeMapView';
+
+export const TEST_POSITION = { lat: 47.66, lng: 9.17 };
+
+export function createFakeServices(permission: LocationPermission = 'granted') {
+  return {
+    MapView: FakeMapView,
+    location: createSimulatedLocation(TEST_POSITION, permission),
+  } satisfies Services;
+}

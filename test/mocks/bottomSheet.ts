@@ -1,0 +1,5 @@
+module.exports = {
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+  useBottomSheetInternal: () => null,
+};
