@@ -4,7 +4,8 @@ import wayfill.borders.models
 import wayfill.chargers.models
 import wayfill.feeds.models
 import wayfill.fuel.models
-import wayfill.rate_limits.models  # noqa: F401
+import wayfill.rate_limits.models
+import wayfill.search.models  # noqa: F401
 from wayfill.database import Base
 
 metadata = Base.metadata

@@ -6,6 +6,7 @@ from wayfill.fuel.router import router as fuel_router
 from wayfill.health.router import router as health_router
 from wayfill.live.router import router as live_router
 from wayfill.observability.router import router as observability_router
+from wayfill.search.router import router as search_router
 
 ROUTERS = [
     basemap_router,
@@ -14,4 +15,5 @@ ROUTERS = [
     health_router,
     live_router,
     observability_router,
+    search_router,
 ]

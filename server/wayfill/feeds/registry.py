@@ -5,6 +5,7 @@ from wayfill.feeds.errors import FeedError
 from wayfill.feeds.formats import FeedFormat, ImportStep
 from wayfill.fuel.formats import FUEL_FORMATS
 from wayfill.osm.formats import OSM_FORMAT
+from wayfill.search.linked_places import index_linked_places
 
 FORMATS: tuple[FeedFormat, ...] = (
     OSM_FORMAT,
@@ -12,7 +13,7 @@ FORMATS: tuple[FeedFormat, ...] = (
     *FUEL_FORMATS,
 )
 
-POST_IMPORT_STEPS: tuple[ImportStep, ...] = ()
+POST_IMPORT_STEPS: tuple[ImportStep, ...] = (index_linked_places,)
 """Rebuild derived data after the merges. Each step checks `context.target_names`."""
 
 
