@@ -6,7 +6,7 @@ from dev.demo.region.geometry import LatLng, unproject
 from dev.demo.region.towns import TOWNS
 
 # Central Konstanz, which is also the browser preview's simulated position.
-DEFAULT_POSITION: LatLng = (47.6603, 9.1758)
+DEFAULT_POSITION: LatLng = (47.6633, 9.1753)
 
 
 @dataclass(frozen=True)

@@ -52,6 +52,7 @@ def generate_region() -> GeneratedRegion:
         *countryside.build_land_cover(geography, built_up_area),
         *sites.build_motorway_fuel_stations(motorways.forecourts, geography),
         *sites.build_campsites(plans, geography, streets),
+        *sites.build_chargers(),
         *sites.build_sights(),
     ]
     for plan in plans:

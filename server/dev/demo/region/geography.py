@@ -4,11 +4,17 @@ from dataclasses import dataclass
 from random import Random
 
 import shapely
-from shapely import Point, Polygon
+from shapely import LineString, Point, Polygon
 from shapely.geometry.base import BaseGeometry
 
 from dev.demo.region.features import Area, Feature, Node, Way
-from dev.demo.region.geometry import build_spline, displace_midpoints, parse_points, project
+from dev.demo.region.geometry import (
+    build_spline,
+    displace_midpoints,
+    list_polygons,
+    parse_points,
+    project,
+)
 
 UPPER_LAKE_SHORE = """
     47.6665,9.1810 47.668,9.191 47.6650,9.204 47.6675,9.217 47.683,9.213 47.695,9.198 47.704,9.188
@@ -81,7 +87,7 @@ def build_geography() -> Geography:
 
     features: list[Feature] = [Area(seerhein, {"natural": "water", "water": "river"})]
     for name, lake in (("Bodensee", upper_lake), ("Untersee", lower_lake)):
-        polygon = max(shapely.get_parts(lake), key=lambda part: part.area)
+        polygon = max(list_polygons(lake), key=lambda part: part.area)
         features.append(Area(polygon, {"natural": "water", "water": "lake", "name": name}))
     river_lines = []
     for name, course in RIVERS.items():
@@ -90,6 +96,9 @@ def build_geography() -> Geography:
         features.append(Way(river_lines[-1], {"waterway": "river", "name": name}))
     for code, polygon in countries.items():
         features.append(Area(polygon, _build_boundary_tags(code)))
+    for border in (BORDER_DE_CH, BORDER_DE_AT, BORDER_AT_CH):
+        border_tags = {"boundary": "administrative", "admin_level": "2"}
+        features.append(Way(LineString(parse_points(border)), border_tags))
     features.append(Node(project((47.695, 9.062)), {"place": "island", "name": "Reichenau"}))
 
     water = shapely.union_all([lakes, seerhein, *(line.buffer(12) for line in river_lines)])

@@ -118,7 +118,7 @@ def _split_carriageway(
         shapely.get_coordinates(carriageway.intersection(geography.countries["AT"].boundary))
     )
     breaks = {0, carriageway.length, *tunnel, *np.ravel(exit_lanes)}
-    breaks.update(shapely.line_locate_point(carriageway, border_points))
+    breaks.update(np.ravel(shapely.line_locate_point(carriageway, border_points)))
 
     ways = []
     for start_m, end_m in pairwise(sorted(breaks)):

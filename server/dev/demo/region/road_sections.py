@@ -4,6 +4,7 @@ from dataclasses import replace
 
 import shapely
 from shapely import LineString
+from shapely.geometry.base import BaseGeometry
 
 from dev.demo.region.features import Tags, Way
 from dev.demo.region.geography import Geography
@@ -29,7 +30,7 @@ SWISS_RURAL_SPEED_LIMITS = {**RURAL_SPEED_LIMITS, "primary": "80"}
 def split_at_town_limits(road: Way, plans: list[TownPlan], geography: Geography) -> list[Way]:
     """Give `road` a street name and 50 km/h inside each town, and a rural limit outside."""
     sections = []
-    rural_part = shapely.multilinestrings([road.line])
+    rural_part: BaseGeometry = shapely.multilinestrings([road.line])
     for plan in plans:
         if not plan.outline.envelope.intersects(road.line):
             continue
@@ -80,4 +81,4 @@ def insert_roundabouts(roads: list[Way]) -> list[Way]:
             result.append(road)
     tags = {"highway": "primary", "junction": "roundabout", "maxspeed": "30"}
     # Shapely's buffer rings run clockwise; right-hand traffic circulates anticlockwise.
-    return result + [Way(LineString(disc.exterior.coords[::-1]), tags) for disc in discs]
+    return result + [Way(LineString(disc.boundary.coords[::-1]), tags) for disc in discs]

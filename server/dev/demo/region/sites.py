@@ -1,15 +1,17 @@
-"""Fuel stations, campsites and sights."""
+"""Fuel stations, chargers, campsites and sights."""
 
 from random import Random
 
 import shapely
 from shapely import Point
+from shapely.affinity import translate
 
 from dev.demo.region.buildings import build_address_tags
 from dev.demo.region.features import Node, Tags, Way
 from dev.demo.region.geography import Geography
 from dev.demo.region.geometry import get_offset_point, project
 from dev.demo.region.town_plans import TownPlan
+from dev.demo.region.towns import TOWNS
 
 FUEL_OPERATORS = ("Alpina", "Seetank", "Voltra", "Nordöl", "Rapido", "Tankwerk", "Orbis")
 OPENING_HOURS = (
@@ -28,6 +30,7 @@ FACILITY_TAGS = (
     *("toilets", "shower", "drinking_water", "power_supply", "sanitary_dump_station"),
     *("washing_machine", "dog", "wheelchair", "swimming_pool", "playground"),
 )
+CHARGER_TOWN_NAMES = ("Allensbach", "Hagnau", "Heiden", "Salem", "Schwarzenberg")
 SIGHTS = (
     ("Konstanzer Münster", "attraction", (47.6633, 9.1755)),
     ("Konzilgebäude", "attraction", (47.6610, 9.1785)),
@@ -109,6 +112,20 @@ def build_campsites(plans: list[TownPlan], geography: Geography, roads: list[Way
             tags[facility] = "yes" if random.random() < probability else "no"
         campsites.append(Node(point, tags))
     return campsites
+
+
+def build_chargers() -> list[Node]:
+    tags = {
+        "amenity": "charging_station",
+        "operator": "Seestrom",
+        "capacity": "2",
+        "socket:type2": "2",
+        "socket:type2:output": "22 kW",
+    }
+    return [
+        Node(translate(TOWNS[name].centre, 45, 45), tags | {"name": f"Seestrom {name}"})
+        for name in CHARGER_TOWN_NAMES
+    ]
 
 
 def build_sights() -> list[Node]:

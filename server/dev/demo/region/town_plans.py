@@ -8,7 +8,7 @@ from random import Random
 
 import numpy as np
 import shapely
-from shapely import LineString, Point, Polygon
+from shapely import LineString, Polygon
 from shapely.geometry.base import BaseGeometry
 
 from dev.demo.region.features import Area, Way
@@ -128,10 +128,10 @@ def _build_grid(district: Polygon, spacing_m: float, random: Random) -> list[Lin
     origin = shapely.get_coordinates(district.centroid)[0]
     warp_m, wavelength_m = random.uniform(8, 38), random.uniform(170, 300)
 
-    def transform(u: float, v: float) -> Point:
-        warped_u = u + warp_m * math.sin(v / wavelength_m)
-        warped_v = v + warp_m * math.sin(u / wavelength_m + 1)
-        return Point(origin + along * warped_u + across * warped_v)
+    def transform(grid_path: LineString) -> LineString:
+        coordinates = shapely.get_coordinates(grid_path.segmentize(45))
+        warped = coordinates + warp_m * np.sin(coordinates[:, ::-1] / wavelength_m + (0, 1))
+        return LineString(origin + warped @ np.array([along, across]))
 
     def build_offsets(step_m: float) -> list[float]:
         offsets = np.arange(-half_size_m, half_size_m + step_m, step_m)
@@ -147,8 +147,7 @@ def _build_grid(district: Polygon, spacing_m: float, random: Random) -> list[Lin
             vertices = [vertex for segment in run for vertex in segment]
             if not is_built:
                 continue
-            path = shapely.get_coordinates(LineString(vertices).segmentize(45))
-            curve = LineString([transform(u, v) for u, v in path])
+            curve = transform(LineString(vertices))
             streets += [
                 line
                 for line in list_lines(curve.intersection(district), min_length_m=55)

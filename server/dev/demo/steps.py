@@ -1,0 +1,16 @@
+"""What loads the demo data. Each step takes a connection and the current time."""
+
+from dev.demo.fuel import load_fuel_benefits, load_fuel_prices
+from dev.demo.importing import load_extract
+
+INITIAL_STEPS = (
+    load_extract,
+    load_fuel_benefits,
+)
+"""Run once per database, in this order."""
+
+STARTUP_STEPS = (load_fuel_prices,)
+"""Run at every start, for data that is relative to the current time. Keep them fast."""
+
+PERIODIC_STEPS = (load_fuel_prices,)
+"""Run repeatedly while `npm run dev` runs, and never during tests."""
