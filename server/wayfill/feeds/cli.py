@@ -18,6 +18,8 @@ from wayfill.feeds.context import ImportOptions, ImportReport
 from wayfill.feeds.errors import FeedError
 from wayfill.settings import DatabaseSettings, SettingsError, load_settings
 
+feeds_cli = typer.Typer(no_args_is_help=True, help="Inspect the scheduled feeds.")
+
 
 @contextmanager
 def open_transaction() -> Iterator[Connection]:
@@ -73,3 +75,20 @@ def format_report(report: ImportReport) -> str:
         samples = (sample for sample in report.rejection_samples if sample.reason == reason)
         lines.append(f"  {count:>9,} {next(samples, reason)}")
     return "\n".join(lines)
+
+
+@feeds_cli.command("status")
+def print_feed_status() -> None:
+    """Show each feed's last success, counts and error. Exits with 1 if a feed is failing."""
+    from wayfill.feeds.settings import FeedSettings
+    from wayfill.feeds.status import format_status, load_statuses
+
+    try:
+        feeds = load_settings(FeedSettings).feeds
+    except SettingsError as error:
+        raise SystemExit(str(error)) from None
+    with open_transaction() as connection:
+        statuses = load_statuses(connection, feeds)
+    typer.echo("\n".join(map(format_status, statuses)) or "No feed is configured or imported.")
+    if any(status.error for status in statuses):
+        raise typer.Exit(1)
