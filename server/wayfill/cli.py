@@ -6,7 +6,7 @@ from pathlib import Path
 import typer
 import uvicorn
 
-from wayfill.feeds.cli import import_files
+from wayfill.feeds.cli import feeds_cli, import_files
 from wayfill.observability.logs import LOGGING_CONFIG
 from wayfill.settings import SettingsError, load_settings
 
@@ -15,6 +15,7 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 # Local variables hold credentials, so tracebacks must not print them.
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 cli.command("import")(import_files)
+cli.add_typer(feeds_cli, name="feeds")
 
 
 @cli.command("serve")
