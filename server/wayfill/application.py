@@ -18,6 +18,7 @@ from wayfill.errors import ErrorResponse, add_error_handlers
 from wayfill.live.hub import LiveHub
 from wayfill.observability.requests import RequestRecorderMiddleware
 from wayfill.routers import ROUTERS
+from wayfill.routing.valhalla.client import ValhallaClient
 from wayfill.settings import ApiSettings
 
 
@@ -33,6 +34,11 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
 
         app.state.engine = create_api_engine(settings.database_url, settings.database_pool_size)
         cleanup.push_async_callback(app.state.engine.dispose)
+
+        app.state.valhalla_client = ValhallaClient(
+            str(settings.valhalla_url), settings.valhalla_timeout_s
+        )
+        cleanup.push_async_callback(app.state.valhalla_client.close)
 
         app.state.live_hub = LiveHub(build_libpq_url(settings.database_url))
         cleanup.callback(asyncio.create_task(app.state.live_hub.forward_events()).cancel)

@@ -5,7 +5,9 @@ import wayfill.chargers.models
 import wayfill.feeds.models
 import wayfill.fuel.models
 import wayfill.rate_limits.models
-import wayfill.search.models  # noqa: F401
+import wayfill.routing.roads.models
+import wayfill.search.models
+import wayfill.tolls.models  # noqa: F401
 from wayfill.database import Base
 
 metadata = Base.metadata

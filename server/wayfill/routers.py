@@ -6,6 +6,7 @@ from wayfill.fuel.router import router as fuel_router
 from wayfill.health.router import router as health_router
 from wayfill.live.router import router as live_router
 from wayfill.observability.router import router as observability_router
+from wayfill.routing.router import router as routing_router
 from wayfill.search.router import router as search_router
 
 ROUTERS = [
@@ -15,5 +16,6 @@ ROUTERS = [
     health_router,
     live_router,
     observability_router,
+    routing_router,
     search_router,
 ]

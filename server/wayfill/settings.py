@@ -18,6 +18,7 @@ class DatabaseSettings(BaseSettings):
 
 class ApiSettings(DatabaseSettings):
     valhalla_url: HttpUrl
+    valhalla_timeout_s: float = Field(default=10, gt=0)
     secret_key: SecretStr = Field(min_length=32)
     cors_origins: list[str] = []
     database_pool_size: int = Field(default=10, ge=1)

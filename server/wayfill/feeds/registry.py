@@ -5,6 +5,7 @@ from wayfill.feeds.errors import FeedError
 from wayfill.feeds.formats import FeedFormat, ImportStep
 from wayfill.fuel.formats import FUEL_FORMATS
 from wayfill.osm.formats import OSM_FORMAT
+from wayfill.routing.roads.importing import rebuild_border_crossings
 from wayfill.search.linked_places import index_linked_places
 
 FORMATS: tuple[FeedFormat, ...] = (
@@ -13,7 +14,10 @@ FORMATS: tuple[FeedFormat, ...] = (
     *FUEL_FORMATS,
 )
 
-POST_IMPORT_STEPS: tuple[ImportStep, ...] = (index_linked_places,)
+POST_IMPORT_STEPS: tuple[ImportStep, ...] = (
+    index_linked_places,
+    rebuild_border_crossings,
+)
 """Rebuild derived data after the merges. Each step checks `context.target_names`."""
 
 

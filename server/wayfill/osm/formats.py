@@ -10,11 +10,13 @@ from wayfill.feeds.records import ParsedItem
 from wayfill.fuel.formats import FUEL_OSM_STEP
 from wayfill.osm.features import OsmStep
 from wayfill.osm.reader import parse_extract
+from wayfill.routing.roads.importing import ROADS_OSM_STEP
 from wayfill.search.osm_merge import SEARCH_OSM_STEP
 
 OSM_STEPS: tuple[OsmStep, ...] = (
     BORDERS_OSM_STEP,
     FUEL_OSM_STEP,
+    ROADS_OSM_STEP,
     SEARCH_OSM_STEP,
 )
 

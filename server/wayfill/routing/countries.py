@@ -1,0 +1,90 @@
+"""Which country each part of a route lies in. The graph's own admin data has gaps."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+
+import numpy as np
+import shapely
+from numpy.typing import NDArray
+from shapely.geometry.base import BaseGeometry
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from wayfill.routing.geometry import FloatArray, find_run_boundaries
+from wayfill.routing.route import Route
+
+type CountryArray = NDArray[np.str_]
+"""ISO codes; `NO_COUNTRY` where no border data covers the position."""
+
+NO_COUNTRY = ""
+# Twice the median error of generalised borders. Shorter visits count as such errors.
+MIN_VISIT_LENGTH_M = 50
+LINE_TOLERANCE_DEGREES = 1e-4
+
+# Exact borders come last, so that they overwrite generalised ones where the two overlap.
+SELECT_PARTS = text("""
+    SELECT code, ST_AsBinary(geometry) FROM country_parts
+    WHERE ST_Intersects(geometry, ST_GeomFromWKB(:wkb, 4326))
+    ORDER BY is_exact, code
+""")
+
+
+@dataclass(frozen=True)
+class CountryMap:
+    """The border polygons around some routes or stops."""
+
+    parts: Sequence[tuple[str, BaseGeometry]]
+
+    def locate_points(self, coordinates: FloatArray) -> CountryArray:
+        countries = np.full(len(coordinates), NO_COUNTRY, "U2")
+        lng, lat = coordinates.T
+        for code, polygon in self.parts:
+            west, south, east, north = polygon.bounds
+            indexes = np.flatnonzero(
+                (lng >= west) & (lng <= east) & (lat >= south) & (lat <= north)
+            )
+            countries[indexes[shapely.intersects_xy(polygon, lng[indexes], lat[indexes])]] = code
+        return countries
+
+    def locate_segments(self, route: Route) -> CountryArray:
+        """Return each segment's country. Bridges and ferries continue the previous country."""
+        countries = self.locate_points(route.midpoints)
+        visits = [
+            (start, countries[start])
+            for start, end in pairwise(find_run_boundaries(countries))
+            if countries[start] != NO_COUNTRY
+            and route.distances_m[end] - route.distances_m[start] >= MIN_VISIT_LENGTH_M
+        ]
+        if visits:
+            countries[:] = visits[0][1]
+        for start, country in visits[1:]:
+            countries[start:] = country
+        return countries
+
+
+def list_countries(countries: CountryArray) -> list[str]:
+    """Return the distinct values, `NO_COUNTRY` included, in order of first appearance."""
+    return list(dict.fromkeys(countries[find_run_boundaries(countries)[:-1]].tolist()))
+
+
+async def load_route_countries(connection: AsyncConnection, routes: Sequence[Route]) -> CountryMap:
+    lines = shapely.MultiLineString([shapely.LineString(route.coordinates) for route in routes])
+    simplified = shapely.simplify(lines, LINE_TOLERANCE_DEGREES, preserve_topology=False)
+    return await load_country_map(connection, simplified)
+
+
+async def find_point_countries(connection: AsyncConnection, coordinates: FloatArray) -> list[str]:
+    country_map = await load_country_map(connection, shapely.MultiPoint(coordinates))
+    return list(country_map.locate_points(coordinates).tolist())
+
+
+async def load_country_map(connection: AsyncConnection, geometry: BaseGeometry) -> CountryMap:
+    rows = await connection.execute(SELECT_PARTS, {"wkb": geometry.wkb})
+    parts = [(code, shapely.from_wkb(wkb)) for code, wkb in rows]
+    shapely.prepare([polygon for _, polygon in parts])
+    return CountryMap(parts)
+
+
+async def list_known_countries(connection: AsyncConnection) -> list[str]:
+    return list(await connection.scalars(text("SELECT code FROM countries ORDER BY code")))

@@ -1,0 +1,88 @@
+"""Finds candidates that satisfy the avoid rules, or as many of them as possible."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from wayfill.dependencies import open_connection
+from wayfill.routing.alternatives import fetch_alternatives
+from wayfill.routing.avoidance import AvoidRule
+from wayfill.routing.candidate import Candidate, assess_route
+from wayfill.routing.countries import load_route_countries
+from wayfill.routing.exclusions import apply_rules, tighten_query
+from wayfill.routing.trip import Trip
+from wayfill.routing.valhalla.client import ValhallaClient
+from wayfill.routing.valhalla.query import EngineQuery
+
+MAX_ATTEMPT_COUNT = 7
+# Violations whose lengths differ by less than this count as equal, and the faster route wins.
+VIOLATION_RESOLUTION_M = 500
+
+
+@dataclass(frozen=True)
+class CandidateFinder:
+    client: ValhallaClient
+    database: AsyncEngine
+    trip: Trip
+
+    async def find_candidates(self, query: EngineQuery) -> list[Candidate]:
+        """Return the compliant candidates, else the best other one, else nothing."""
+        rules = self.trip.rules
+        candidates = await self._enforce_rules(query, rules)
+        if rules and not candidates:
+            candidates = await self._enforce_feasible_rules(query)
+        compliant = [candidate for candidate in candidates if not candidate.violations]
+        return compliant or sorted(candidates, key=self._rank_violations)[:1]
+
+    async def _enforce_rules(
+        self, base_query: EngineQuery, rules: Sequence[AvoidRule]
+    ) -> list[Candidate]:
+        """Tighten the query until its best route complies. Returns every route seen."""
+        query = apply_rules(base_query, self.trip, rules)
+        found: list[Candidate] = []
+        for attempts_left in reversed(range(MAX_ATTEMPT_COUNT)):
+            candidates = await self._fetch_candidates(query)
+            found += candidates
+            if not candidates or candidates[0].satisfies_rules(rules):
+                break
+            tightened = tighten_query(query, candidates, rules, is_last_attempt=attempts_left == 1)
+            if tightened == query:
+                break
+            query = tightened
+        return found
+
+    async def _enforce_feasible_rules(self, query: EngineQuery) -> list[Candidate]:
+        """Add the rules one by one, and skip each that leaves no route."""
+        found = await self._fetch_candidates(query)
+        if not found:
+            return []
+        feasible_rules: list[AvoidRule] = []
+        for rule in self.trip.rules:
+            rules = [*feasible_rules, rule]
+            if any(candidate.satisfies_rules(rules) for candidate in found):
+                feasible_rules = rules
+            elif rules != self.trip.rules and (added := await self._enforce_rules(query, rules)):
+                feasible_rules = rules
+                found += added
+        return found
+
+    async def _fetch_candidates(self, query: EngineQuery) -> list[Candidate]:
+        if self.trip.request.single_option:
+            routes = await self.client.fetch_routes(query)
+        else:
+            routes = await fetch_alternatives(self.client, query)
+        if not routes:
+            return []
+        async with open_connection(self.database) as connection:
+            country_map = await load_route_countries(connection, routes)
+        return [assess_route(route, self.trip, country_map) for route in routes]
+
+    def _rank_violations(self, candidate: Candidate) -> tuple[list[bool], int, float]:
+        route = candidate.route
+        violation_length_m = sum(map(route.measure_length_m, candidate.violations.values()))
+        return (
+            [rule in candidate.violations for rule in self.trip.rules],
+            round(violation_length_m / VIOLATION_RESOLUTION_M),
+            route.duration_s,
+        )
