@@ -26,7 +26,7 @@ def upgrade() -> None:
         sa.Column("importance", sa.Double, nullable=False),
         sa.Column("lat", sa.Double, nullable=False),
         sa.Column("lng", sa.Double, nullable=False),
-        sa.Column("shape", Geography(spatial_index=False), nullable=False),
+        sa.Column("shape", Geography(srid=4326, spatial_index=False), nullable=False),
         sa.Column("keys", TSVECTOR, nullable=False),
     )
     op.create_index("ix_search_entries_source", "search_entries", ["source", "target_id"])
@@ -53,7 +53,7 @@ def upgrade() -> None:
         sa.Column("postcode", sa.Text),
         sa.Column("lat", sa.Double, nullable=False),
         sa.Column("lng", sa.Double, nullable=False),
-        sa.Column("location", Geography("POINT", spatial_index=False), nullable=False),
+        sa.Column("location", Geography("POINT", srid=4326, spatial_index=False), nullable=False),
     )
     op.create_index(
         "ix_search_addresses_location", "search_addresses", ["location"], postgresql_using="gist"

@@ -48,7 +48,7 @@ class SearchEntry(Base):
     importance: Mapped[float]
     lat: Mapped[float]
     lng: Mapped[float]
-    shape: Mapped[WKBElement] = mapped_column(Geography(spatial_index=False))
+    shape: Mapped[WKBElement] = mapped_column(Geography(srid=4326, spatial_index=False))
     """The lines of a street; otherwise a point."""
     keys: Mapped[str] = mapped_column(TSVECTOR)
 
@@ -64,7 +64,7 @@ class SearchAddress(Base):
     postcode: Mapped[str | None]
     lat: Mapped[float]
     lng: Mapped[float]
-    location: Mapped[WKBElement] = mapped_column(Geography("POINT", spatial_index=False))
+    location: Mapped[WKBElement] = mapped_column(Geography("POINT", srid=4326, spatial_index=False))
 
 
 class SearchWord(Base):
