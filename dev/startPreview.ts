@@ -1,5 +1,6 @@
 import { configureApi } from '@/api/client';
 import { registerApp } from '@/registerApp';
+import { httpRouting } from '@/services/httpRouting';
 
 import { getVisibleMap, PreviewMap } from './PreviewMap';
 import { previewOptions } from './previewOptions';
@@ -19,4 +20,5 @@ configureApi({ baseUrl: previewOptions.apiUrl });
 registerApp({
   MapView: PreviewMap,
   location,
+  routing: httpRouting,
 });

@@ -2,11 +2,13 @@ import { createContext, use, type ComponentType } from 'react';
 
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
+import type { RoutingService } from './routing';
 
 /** Platform capabilities. Each entry point provides its own implementations. */
 export interface Services {
   MapView: ComponentType<MapViewProps>;
   location: LocationService;
+  routing: RoutingService;
 }
 
 const ServicesContext = createContext<Services | null>(null);

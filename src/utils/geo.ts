@@ -54,3 +54,8 @@ export function createPointFeature(position: LatLng, properties: object = {}): F
 export function createFeatureCollection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }
+
+/** "47.66330, 9.17530": the notation that search and other map apps accept in every locale. */
+export function formatCoordinates({ lat, lng }: LatLng): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

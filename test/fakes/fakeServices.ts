@@ -3,6 +3,7 @@ import type { LocationPermission } from '@/services/location';
 
 import { createSimulatedLocation } from '../../dev/simulatedLocation';
 import { FakeMapView } from './FakeMapView';
+import { createFakeRouting } from './fakeRouting';
 
 export const TEST_POSITION = { lat: 47.66, lng: 9.17 };
 
@@ -10,5 +11,6 @@ export function createFakeServices(permission: LocationPermission = 'granted') {
   return {
     MapView: FakeMapView,
     location: createSimulatedLocation(TEST_POSITION, permission),
+    routing: createFakeRouting(),
   } satisfies Services;
 }

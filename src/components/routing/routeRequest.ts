@@ -1,0 +1,69 @@
+import { useLanguage } from '@/hooks/useLanguage';
+import { getLanguage, type Language } from '@/i18n';
+import type {
+  RouteCalculationRequest,
+  RouteRequest,
+  VehicleProfile,
+  Waypoint,
+} from '@/services/routing';
+import { useSettingsStore, type Settings } from '@/store/settingsStore';
+import { getDefaultProfile, useVehiclesStore, type VehiclesState } from '@/store/vehiclesStore';
+
+export const MAX_STOP_COUNT = 12;
+const MAX_LABEL_LENGTH = 200;
+
+export type AvoidOptions = Required<Omit<RouteRequest, 'stops' | 'profile'>>;
+
+export const NO_AVOID_OPTIONS: AvoidOptions = {
+  avoidCountries: [],
+  avoidFerries: false,
+  avoidTunnels: false,
+  avoidTolls: false,
+  avoidVignettes: false,
+};
+
+/** The trip as it is saved and navigated. `profile` defaults to the default vehicle. */
+export function buildRouteRequest(
+  stops: readonly Waypoint[],
+  profile: VehicleProfile = getDefaultProfile(),
+  avoidOptions: AvoidOptions = NO_AVOID_OPTIONS,
+): RouteRequest {
+  return {
+    stops: stops.map(({ label = '', lat, lng }) => ({
+      label: Array.from(label).slice(0, MAX_LABEL_LENGTH).join(''),
+      lat,
+      lng,
+    })),
+    profile,
+    ...avoidOptions,
+  };
+}
+
+function addSettings(
+  request: RouteRequest,
+  language: Language,
+  { units }: Settings,
+  { ownedVignettes, electricityTariff }: VehiclesState,
+): RouteCalculationRequest {
+  return { ...request, language, units, ownedVignettes, electricityTariff };
+}
+
+/** Adds the driver's current settings to `request`, for `RoutingService.calculateRoutes`. */
+export function buildCalculationRequest(request: RouteRequest): RouteCalculationRequest {
+  return addSettings(
+    request,
+    getLanguage(),
+    useSettingsStore.getState(),
+    useVehiclesStore.getState(),
+  );
+}
+
+/** `buildCalculationRequest` for components, which render again when a setting changes. */
+export function useCalculationRequest(
+  request: RouteRequest | null,
+): RouteCalculationRequest | null {
+  const language = useLanguage();
+  const settings = useSettingsStore();
+  const vehicles = useVehiclesStore();
+  return request && addSettings(request, language, settings, vehicles);
+}

@@ -1,0 +1,53 @@
+import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Bike from 'lucide-react-native/icons/bike';
+import Car from 'lucide-react-native/icons/car';
+import Caravan from 'lucide-react-native/icons/caravan';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import Van from 'lucide-react-native/icons/van';
+
+import type { VehicleProfile, VehicleType } from '@/services/routing';
+import type { Formatters } from '@/utils/formatters';
+
+export const vehicleIcons: Record<VehicleType, LucideIcon> = {
+  CAR: Car,
+  TRAILER: Caravan,
+  MOTORHOME: Van,
+  MOTORCYCLE: Motorbike,
+  BICYCLE: Bike,
+  PEDESTRIAN: Footprints,
+};
+
+export const VEHICLE_TYPES = Object.keys(vehicleIcons) as VehicleType[];
+export const FUEL_TYPES = ['E10', 'E5', 'DIESEL', 'CNG', 'LPG', 'ELECTRIC'] as const;
+
+export function hasDimensions(type: VehicleType): boolean {
+  return type === 'TRAILER' || type === 'MOTORHOME';
+}
+
+export function getEnergyUnit(fuelType: VehicleProfile['fuelType']): string {
+  if (fuelType === 'ELECTRIC') return 'kWh';
+  return fuelType === 'CNG' ? 'kg' : 'l';
+}
+
+export function formatMeasure(value: number, unit: string, formatters: Formatters): string {
+  return `${formatters.formatNumber(value, 2)}\u00A0${unit}`;
+}
+
+/** "Diesel · 9.5 l/100 km · 2.9 m · 3.5 t", without the values that are not set. */
+export function describeProfile(
+  { fuelType, consumptionPer100, heightM, weightT }: VehicleProfile,
+  t: TFunction<'vehicles'>,
+  formatters: Formatters,
+): string {
+  const consumptionUnit = `${getEnergyUnit(fuelType)}/100\u00A0km`;
+  return [
+    fuelType && t(`fuels.${fuelType}`),
+    consumptionPer100 && formatMeasure(consumptionPer100, consumptionUnit, formatters),
+    heightM && formatMeasure(heightM, 'm', formatters),
+    weightT && formatMeasure(weightT, 't', formatters),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
