@@ -33,6 +33,7 @@ def build_site_columns() -> list[sa.Column[Any]]:
         sa.Column("usage_cost", sa.Text),
         sa.Column("payment_methods", ARRAY(sa.Text), nullable=False),
         sa.Column("charge_points", JSONB, nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True)),
     ]
 
 
@@ -46,7 +47,6 @@ def upgrade() -> None:
         sa.Column("site_key", sa.Text),
         sa.Column("operator_stem", sa.Text),
         sa.Column("credit", sa.Text),
-        sa.Column("updated_at", sa.DateTime(timezone=True)),
         sa.Index("ix_charger_records_source", "source"),
         sa.Index("ix_charger_records_location", "location", postgresql_using="gist"),
     )
@@ -55,7 +55,6 @@ def upgrade() -> None:
         *build_site_columns(),
         sa.Column("plug_powers", JSONB, nullable=False),
         sa.Column("filter_tokens", TSVECTOR, nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Index("ix_charge_stations_operator_key", "operator_key"),
         sa.Index(
             "ix_charge_stations_location", "location", "filter_tokens", postgresql_using="gist"

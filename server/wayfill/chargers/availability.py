@@ -4,11 +4,12 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import TypedDict
 
 from wayfill.chargers.filters import ChargerFilters
 from wayfill.chargers.models import StoredChargePoint
 from wayfill.chargers.schemas import Connector
-from wayfill.chargers.vocabulary import ConnectorStatus
+from wayfill.chargers.vocabulary import ConnectorStatus, PlugType
 
 MAX_STATUS_AGE = timedelta(hours=24)
 MAX_IMPORT_AGE = timedelta(hours=1)
@@ -31,8 +32,7 @@ class StatusClock:
         return point["status"] if is_current else ConnectorStatus.UNKNOWN
 
 
-@dataclass(frozen=True, slots=True)
-class PointSummary:
+class PointSummary(TypedDict):
     max_power_kw: float | None
     point_count: int
     available_count: int | None
@@ -66,7 +66,7 @@ def summarize_points(
 
 def group_connectors(points: Sequence[StoredChargePoint], clock: StatusClock) -> list[Connector]:
     """Return one entry per plug type, power and status, the highest power first."""
-    quantities: Counter[tuple[float, str, ConnectorStatus]] = Counter()
+    quantities: Counter[tuple[float, PlugType, ConnectorStatus]] = Counter()
     for point in points:
         status = clock.get_status(point)
         # A socket and a cable of the same type at one point still charge one vehicle.

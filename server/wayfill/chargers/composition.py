@@ -28,7 +28,7 @@ _COMPOSED_STATIONS_SQL = f"""
                    NOT charge_points @? '$[*].connectors[*]', priority,
                    updated_at DESC NULLS LAST, source
                ))[1] AS source,
-               least(max(updated_at), :now) AS updated_at
+               max(updated_at) AS updated_at
         FROM charger_records WHERE station_id IN (SELECT id FROM affected_stations)
         GROUP BY station_id
     ) AS site,

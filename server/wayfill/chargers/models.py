@@ -47,6 +47,7 @@ class SiteColumns:
     usage_cost: Mapped[str | None]
     payment_methods: Mapped[list[str]] = mapped_column(ARRAY(Text))
     charge_points: Mapped[list[StoredChargePoint]] = mapped_column(JSONB)
+    updated_at: Mapped[datetime | None]
 
 
 class ChargerRecord(SiteColumns, Base):
@@ -63,7 +64,6 @@ class ChargerRecord(SiteColumns, Base):
     site_key: Mapped[str | None]
     operator_stem: Mapped[str | None]
     credit: Mapped[str | None]
-    updated_at: Mapped[datetime | None]
 
 
 class ChargeStation(SiteColumns, Base):
@@ -81,7 +81,6 @@ class ChargeStation(SiteColumns, Base):
     """The highest power in kW by plug type; 0 if it is unknown."""
     filter_tokens: Mapped[str] = mapped_column(TSVECTOR)
     """See `wayfill.chargers.filter_tokens`."""
-    updated_at: Mapped[datetime]
 
 
 class ChargerOperator(Base):

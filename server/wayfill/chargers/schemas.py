@@ -6,12 +6,17 @@ from pydantic import Field
 
 from wayfill.chargers.filters import ChargerFilters
 from wayfill.chargers.vocabulary import ConnectorStatus, PaymentMethod, PlugType
-from wayfill.pagination import NearbyQuery
-from wayfill.schemas import ApiModel
+from wayfill.opening_hours.schemas import OpeningDay, OpenStatus
+from wayfill.pagination import NearbyQuery, Page
+from wayfill.schemas import ApiModel, Position, ShortText
 
 
 class ChargerListQuery(NearbyQuery, ChargerFilters):
     pass
+
+
+class ChargerOperatorQuery(Position):
+    q: ShortText = Field(default="", description="Part of a name; empty lists nearby operators")
 
 
 class Connector(ApiModel):
@@ -36,6 +41,7 @@ class ChargeStationSummary(ChargerAvailability):
     operator: str | None
     lat: float
     lng: float
+    street: str | None
     address: str | None
     payment_methods: list[PaymentMethod]
     connectors: list[Connector] = Field(description="All connectors, whatever the filters")
@@ -46,5 +52,24 @@ class ChargeStationListItem(ChargeStationSummary):
     distance_m: int
 
 
+class ChargeStationPage(Page[ChargeStationListItem]):
+    total_count: int = Field(description="Counted up to 200")
+    is_total_count_capped: bool
+
+
 class ChargeStationDetail(ChargeStationSummary):
-    updated_at: datetime
+    opening_hours: str | None = Field(description="In OpenStreetMap's opening_hours syntax")
+    open_status: OpenStatus
+    weekly_hours: list[OpeningDay] | None = Field(description="Seven days, starting today")
+    updated_at: datetime | None = Field(description="Null if no source states it")
+    attributions: list[str]
+
+
+class ChargerOperator(ApiModel):
+    key: str
+    name: str
+    station_count: int = Field(description="Everywhere, not only nearby")
+
+
+class ChargerOperatorList(ApiModel):
+    items: list[ChargerOperator]

@@ -9,7 +9,8 @@ from zoneinfo import ZoneInfo
 
 from wayfill.chargers.models import StoredChargePoint
 from wayfill.chargers.operators import build_operator_key
-from wayfill.chargers.parsers.weekly_hours import ALWAYS_OPEN, format_weekly_hours
+from wayfill.chargers.parsers.weekly_hours import format_weekly_hours
+from wayfill.opening_hours.expressions import ALWAYS_OPEN
 from wayfill.chargers.records import (
     ChargerRow,
     build_charge_point,

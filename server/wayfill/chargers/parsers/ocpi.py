@@ -8,7 +8,8 @@ from typing import BinaryIO
 
 from wayfill.chargers.models import StoredChargePoint, StoredConnector
 from wayfill.chargers.parsers.json_fields import get_object, get_objects, get_utc_time
-from wayfill.chargers.parsers.weekly_hours import ALWAYS_OPEN, format_weekly_hours
+from wayfill.chargers.parsers.weekly_hours import format_weekly_hours
+from wayfill.opening_hours.expressions import ALWAYS_OPEN
 from wayfill.chargers.records import (
     ChargerRow,
     build_charge_point,

@@ -1,24 +1,20 @@
-"""Writes weekly opening periods in OpenStreetMap's syntax."""
+"""Opening hours from the weekly periods that charger feeds list."""
 
-import re
 from collections import defaultdict
 from collections.abc import Iterable
 
-ALWAYS_OPEN = "24/7"
-WEEKDAYS = ("Mo", "Tu", "We", "Th", "Fr", "Sa", "Su")
-
-_PERIOD = re.compile(r"([01]\d|2[0-3]):[0-5]\d-(([01]\d|2[0-3]):[0-5]\d|24:00)")
+from wayfill.opening_hours.expressions import build_weekly_expression, format_period
 
 
 def format_weekly_hours(periods: Iterable[tuple[int | None, str]]) -> str | None:
     """Format `(weekday index, "HH:MM-HH:MM")` pairs; None if there is none or an invalid one."""
-    periods_by_day: defaultdict[int, list[str]] = defaultdict(list)
+    periods_by_weekday: defaultdict[int, list[str]] = defaultdict(list)
     for weekday_index, period in periods:
-        if weekday_index is None or not _PERIOD.fullmatch(period):
+        if weekday_index is None:
             return None
-        periods_by_day[weekday_index].append(re.sub(r"-(23:59|00:00)$", "-24:00", period))
-    rules = [
-        f"{WEEKDAYS[index]} {','.join(sorted(day_periods))}"
-        for index, day_periods in sorted(periods_by_day.items())
-    ]
-    return "; ".join(rules) or None
+        opens_at, _, closes_at = period.partition("-")
+        try:
+            periods_by_weekday[weekday_index].append(format_period(opens_at, closes_at))
+        except ValueError:
+            return None
+    return build_weekly_expression({day: sorted(p) for day, p in periods_by_weekday.items()})

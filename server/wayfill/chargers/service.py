@@ -1,0 +1,203 @@
+"""Lists and describes charge stations."""
+
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import ColumnElement, Double, Row, Select, false, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from wayfill.chargers import schemas
+from wayfill.chargers.availability import StatusClock, group_connectors, summarize_points
+from wayfill.chargers.filters import ChargerFilters, build_charger_conditions
+from wayfill.chargers.models import ChargerOperator, ChargerRecord, ChargeStation
+from wayfill.chargers.operators import build_operator_key
+from wayfill.errors import NotFoundError
+from wayfill.feeds.models import DataSource
+from wayfill.opening_hours.service import get_open_status, get_weekly_hours
+from wayfill.opening_hours.time_zones import find_time_zone
+from wayfill.pagination import decode_cursor, encode_cursor
+from wayfill.schemas import ApiModel, Position, ShortText
+
+MAX_TOTAL_COUNT = 200
+MAX_OPERATORS = 50
+NEARBY_OPERATOR_STATIONS = 300
+
+type StationRow = Row[*tuple[Any, ...]]
+
+STATION_TITLE = func.coalesce(
+    ChargeStation.name, ChargeStation.operator, ChargeStation.street
+).label("title")
+SOURCE_IMPORTED_AT = (
+    select(DataSource.imported_at)
+    .where(DataSource.name == ChargeStation.source)
+    .scalar_subquery()
+    .label("imported_at")
+)
+_STATIONS = select(
+    ChargeStation.id,
+    STATION_TITLE,
+    ChargeStation.operator,
+    ChargeStation.lat,
+    ChargeStation.lng,
+    ChargeStation.street,
+    ChargeStation.postcode,
+    ChargeStation.city,
+    ChargeStation.payment_methods,
+    ChargeStation.usage_cost,
+    ChargeStation.charge_points,
+    SOURCE_IMPORTED_AT,
+)
+
+
+class DistanceSortKey(ApiModel):
+    distance_m: float
+    id: ShortText
+
+
+def select_stations() -> Select[*tuple[Any, ...]]:
+    """Select the columns that `build_summary` reads."""
+    return _STATIONS
+
+
+def build_summary(
+    row: StationRow, filters: ChargerFilters, now: datetime
+) -> schemas.ChargeStationSummary:
+    return schemas.ChargeStationSummary(**_describe_station(row, filters, now))
+
+
+async def find_nearby_stations(
+    connection: AsyncConnection, query: schemas.ChargerListQuery, now: datetime
+) -> schemas.ChargeStationPage:
+    origin = _build_point(query)
+    distance_m = _measure_distance(origin)
+    conditions = [
+        func.ST_DWithin(ChargeStation.location, origin, query.radius_km * 1000, false()),
+        *build_charger_conditions(query),
+    ]
+    statement = _STATIONS.add_columns(distance_m.label("distance_m")).where(*conditions)
+    if query.cursor is not None:
+        last = decode_cursor(query.cursor, DistanceSortKey)
+        # Code point order, as in the sort below.
+        sort_key = tuple_(distance_m, ChargeStation.id.collate("C"))
+        statement = statement.where(sort_key > (last.distance_m, last.id))
+    # The index returns rows by distance only, so equal distances are ordered here.
+    result = await connection.execute(
+        statement.order_by(distance_m).fetch(query.limit + 1, with_ties=True)
+    )
+    rows = sorted(result, key=lambda row: (row.distance_m, row.id))
+    page_rows = rows[: query.limit]
+
+    next_cursor = None
+    if len(rows) > query.limit:
+        last_row = page_rows[-1]
+        next_cursor = encode_cursor(DistanceSortKey(distance_m=last_row.distance_m, id=last_row.id))
+    is_only_page = next_cursor is None and query.cursor is None
+    total_count = len(rows) if is_only_page else await _count_stations(connection, conditions)
+    return schemas.ChargeStationPage(
+        items=[
+            schemas.ChargeStationListItem(
+                **_describe_station(row, query, now), distance_m=round(row.distance_m)
+            )
+            for row in page_rows
+        ],
+        next_cursor=next_cursor,
+        total_count=min(total_count, MAX_TOTAL_COUNT),
+        is_total_count_capped=total_count > MAX_TOTAL_COUNT,
+    )
+
+
+async def load_station(
+    connection: AsyncConnection, station_id: str, now: datetime
+) -> schemas.ChargeStationDetail:
+    """The id of any of a station's records gives the station too, so that favourites survive."""
+    merged_id = select(ChargerRecord.station_id).where(ChargerRecord.id == station_id)
+    statement = _STATIONS.add_columns(ChargeStation.opening_hours, ChargeStation.updated_at).where(
+        ChargeStation.id == func.coalesce(merged_id.scalar_subquery(), station_id)
+    )
+    row = (await connection.execute(statement)).one_or_none()
+    if row is None:
+        raise NotFoundError("No charge station has this id")
+    time_zone = find_time_zone(row.lat, row.lng)
+    return schemas.ChargeStationDetail(
+        **_describe_station(row, ChargerFilters(), now),
+        opening_hours=row.opening_hours,
+        open_status=get_open_status(row.opening_hours, time_zone, now),
+        weekly_hours=get_weekly_hours(row.opening_hours, time_zone, now),
+        updated_at=row.updated_at and min(row.updated_at, now),
+        attributions=await _load_attributions(connection, row.id),
+    )
+
+
+async def find_operators(
+    connection: AsyncConnection, query: schemas.ChargerOperatorQuery
+) -> schemas.ChargerOperatorList:
+    """Search all operators, or list the nearby ones. Those with most stations nearby come first."""
+    nearest = (
+        select(ChargeStation.operator_key)
+        .order_by(_measure_distance(_build_point(query)))
+        .limit(NEARBY_OPERATOR_STATIONS)
+        .subquery()
+    )
+    nearby = (
+        select(nearest.c.operator_key, func.count().label("nearby_count"))
+        .group_by(nearest.c.operator_key)
+        .subquery()
+    )
+    search_words = build_operator_key(query.q).split()
+    statement = (
+        select(ChargerOperator.key, ChargerOperator.name, ChargerOperator.station_count)
+        .join(nearby, nearby.c.operator_key == ChargerOperator.key, isouter=bool(search_words))
+        .where(*(ChargerOperator.key.contains(word) for word in search_words))
+        .order_by(
+            nearby.c.nearby_count.desc().nulls_last(),
+            ChargerOperator.station_count.desc(),
+            ChargerOperator.key,
+        )
+        .limit(MAX_OPERATORS)
+    )
+    rows = await connection.execute(statement)
+    return schemas.ChargerOperatorList.model_validate({"items": rows.mappings().all()})
+
+
+def _build_point(position: Position) -> ColumnElement[Any]:
+    return func.geography(func.ST_Point(position.lng, position.lat))
+
+
+def _measure_distance(origin: ColumnElement[Any]) -> ColumnElement[float]:
+    return ChargeStation.location.op("<->", return_type=Double)(origin)
+
+
+async def _count_stations(
+    connection: AsyncConnection, conditions: list[ColumnElement[bool]]
+) -> int:
+    """Count up to one more than `MAX_TOTAL_COUNT`, so that a dense area costs no more."""
+    matches = select(ChargeStation.id).where(*conditions).limit(MAX_TOTAL_COUNT + 1).subquery()
+    return (await connection.execute(select(func.count()).select_from(matches))).scalar_one()
+
+
+async def _load_attributions(connection: AsyncConnection, station_id: str) -> list[str]:
+    rows = await connection.execute(
+        select(DataSource.attribution, ChargerRecord.credit)
+        .join_from(ChargerRecord, DataSource, DataSource.name == ChargerRecord.source)
+        .where(ChargerRecord.station_id == station_id)
+        .order_by(ChargerRecord.priority, ChargerRecord.id)
+    )
+    return list(dict.fromkeys(text for row in rows for text in row if text))
+
+
+def _describe_station(row: StationRow, filters: ChargerFilters, now: datetime) -> dict[str, Any]:
+    clock = StatusClock(now, row.imported_at)
+    locality = " ".join(filter(None, (row.postcode, row.city)))
+    return {
+        **summarize_points(row.charge_points, filters, clock),
+        "id": row.id,
+        "title": row.title,
+        "operator": row.operator,
+        "lat": row.lat,
+        "lng": row.lng,
+        "street": row.street,
+        "address": ", ".join(filter(None, (row.street, locality))) or None,
+        "payment_methods": row.payment_methods,
+        "connectors": group_connectors(row.charge_points, clock),
+        "usage_cost": row.usage_cost,
+    }
