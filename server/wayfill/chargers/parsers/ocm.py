@@ -57,13 +57,13 @@ def parse_ocm(streams: Iterator[BinaryIO]) -> Iterator[ParsedItem]:
     reference = ReferenceData()
     for stream in streams:
         outline = read_json_outline(stream)
-        if isinstance(outline, dict) and "ConnectionTypes" in outline:
+        if outline and "ConnectionTypes" in outline:
             reference = ReferenceData(
                 operators=_index_by_id(stream, "Operators.item"),
                 providers=_index_by_id(stream, "DataProviders.item"),
             )
             continue
-        for poi in read_json_objects(stream, "" if isinstance(outline, dict) else "item"):
+        for poi in read_json_objects(stream, "item" if outline is None else ""):
             locator = f"point of interest {_get_id(poi, 'ID')}"
             yield from parse_or_reject(partial(_parse_poi, reference), poi, locator)
 

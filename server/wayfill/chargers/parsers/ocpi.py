@@ -69,7 +69,7 @@ def parse_ocpi(streams: Iterator[BinaryIO]) -> Iterator[ParsedItem]:
 
 def _find_locations_prefix(stream: BinaryIO) -> str:
     outline = read_json_outline(stream)
-    if not isinstance(outline, dict):
+    if outline is None:
         return "item"
     status_code = parse_optional_number(outline.get("status_code"))
     if status_code is not None and int(status_code) not in SUCCESS_STATUS_CODES:
