@@ -1,5 +1,6 @@
 pytest_plugins = [
     "tests.fixtures.application",
+    "tests.fixtures.chargers",
     "tests.fixtures.database",
     "tests.fixtures.real_data",
     "tests.fixtures.valhalla",

@@ -4,6 +4,7 @@ import wayfill.borders.models
 import wayfill.chargers.models
 import wayfill.feeds.models
 import wayfill.fuel.models
+import wayfill.pins.models
 import wayfill.rate_limits.models
 import wayfill.routing.roads.models
 import wayfill.search.models

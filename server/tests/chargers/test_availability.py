@@ -24,7 +24,10 @@ def test_point_with_two_connectors_counts_once(client, feed_importer):
     [station] = list_stations(client)
 
     assert station["pointCount"] == 1
-    assert list_connectors(station) == [("CCS", 50, 1, "AVAILABLE"), ("CHADEMO", 50, 1, "AVAILABLE")]
+    assert list_connectors(station) == [
+        ("CCS", 50, 1, "AVAILABLE"),
+        ("CHADEMO", 50, 1, "AVAILABLE"),
+    ]
 
 
 @pytest.mark.parametrize(

@@ -110,7 +110,13 @@ def test_withdrawn_stations_leave_no_grid_rows(engine, feed_importer):
 
 @pytest.mark.parametrize(
     ("parameter", "value"),
-    [("layer", "trains"), ("bbox", "1,2,3"), ("bbox", "9,48,8,49"), ("zoom", "nan"), ("zoom", "99")],
+    [
+        ("layer", "trains"),
+        ("bbox", "1,2,3"),
+        ("bbox", "9,48,8,49"),
+        ("zoom", "nan"),
+        ("zoom", "99"),
+    ],
 )
 def test_invalid_parameter_is_named(client, parameter, value):
     parameters = {"layer": "chargers", "bbox": "8,47,9,48", "zoom": 5, parameter: value}

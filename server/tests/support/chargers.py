@@ -68,7 +68,10 @@ def build_poi(poi_id, *, lat=LAT, lng=LNG, operator="Voltara", **fields):
 def build_register_csv(*rows):
     """Each row is a dict of the cells that differ from `BNETZA_DEFAULTS`."""
     columns = list(dict.fromkeys(name for row in (BNETZA_DEFAULTS, *rows) for name in row))
-    lines = [columns, *([(BNETZA_DEFAULTS | row).get(name, "") for name in columns] for row in rows)]
+    lines = [
+        columns,
+        *([(BNETZA_DEFAULTS | row).get(name, "") for name in columns] for row in rows),
+    ]
     return "".join(";".join(f'"{cell}"' for cell in line) + "\r\n" for line in lines)
 
 

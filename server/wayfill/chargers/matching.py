@@ -118,7 +118,7 @@ def _match_nearest_stations(context: ImportContext) -> int:
         WITH candidates AS MATERIALIZED (
             SELECT site.site_id, site.source, other.*
             FROM unassigned_sites AS site, LATERAL (
-                SELECT station_id, operator_stem IS DISTINCT FROM site.operator_stem AS is_uncertain,
+                SELECT station_id, (operator_stem = site.operator_stem) IS NULL AS is_uncertain,
                        ST_Distance(location, site.location, false) AS distance_m
                 FROM charger_records
                 WHERE ST_DWithin(location, site.location, :same_operator_radius_m, false)

@@ -1,10 +1,12 @@
 """Every import format and post-import step."""
 
 from wayfill.borders.importing import BORDERS_FORMAT
+from wayfill.chargers.formats import CHARGER_FORMATS
 from wayfill.feeds.errors import FeedError
 from wayfill.feeds.formats import FeedFormat, ImportStep
 from wayfill.fuel.formats import FUEL_FORMATS
 from wayfill.osm.formats import OSM_FORMAT
+from wayfill.pins.grid_refresh import refresh_imported_grids
 from wayfill.routing.roads.importing import rebuild_border_crossings
 from wayfill.search.linked_places import index_linked_places
 
@@ -12,9 +14,11 @@ FORMATS: tuple[FeedFormat, ...] = (
     OSM_FORMAT,
     BORDERS_FORMAT,
     *FUEL_FORMATS,
+    *CHARGER_FORMATS,
 )
 
 POST_IMPORT_STEPS: tuple[ImportStep, ...] = (
+    refresh_imported_grids,
     index_linked_places,
     rebuild_border_crossings,
 )

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator
 
 from wayfill.borders.importing import BORDERS_OSM_STEP
+from wayfill.chargers.formats import CHARGERS_OSM_STEP
 from wayfill.feeds.files import FeedFiles
 from wayfill.feeds.formats import FeedFormat
 from wayfill.feeds.records import ParsedItem
@@ -16,6 +17,7 @@ from wayfill.search.osm_merge import SEARCH_OSM_STEP
 OSM_STEPS: tuple[OsmStep, ...] = (
     BORDERS_OSM_STEP,
     FUEL_OSM_STEP,
+    CHARGERS_OSM_STEP,
     ROADS_OSM_STEP,
     SEARCH_OSM_STEP,
 )

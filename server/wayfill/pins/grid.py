@@ -89,8 +89,12 @@ def _select_cell_sums(
     place_count = func.sum(GridCell.place_count)
     return (
         select(
-            (func.float8(func.sum(GridCell.lat_sum)) / place_count / MICRODEGREES_PER_DEGREE).label("lat"),
-            (func.float8(func.sum(GridCell.lng_sum)) / place_count / MICRODEGREES_PER_DEGREE).label("lng"),
+            (func.float8(func.sum(GridCell.lat_sum)) / place_count / MICRODEGREES_PER_DEGREE).label(
+                "lat"
+            ),
+            (func.float8(func.sum(GridCell.lng_sum)) / place_count / MICRODEGREES_PER_DEGREE).label(
+                "lng"
+            ),
             place_count.label("count"),
         )
         .where(

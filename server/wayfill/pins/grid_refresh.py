@@ -7,12 +7,6 @@ from wayfill.pins.cells import build_cell_columns
 from wayfill.pins.grid import GRIDS, MICRODEGREES_PER_DEGREE, STORED_LEVELS, Grid, Rollup
 
 _FINEST_LEVEL = STORED_LEVELS[-1]
-_X_SQL, _Y_SQL = (
-    str(column.compile(compile_kwargs={"literal_binds": True}))
-    for column in build_cell_columns(
-        literal_column("lat", Double), literal_column("lng", Double), _FINEST_LEVEL
-    )
-)
 
 
 def refresh_imported_grids(context: ImportContext) -> None:
@@ -39,9 +33,14 @@ def _collect_changes(connection: Connection, grid: Grid) -> int:
         f"hash_record_extended(ROW({', '.join(('layer_name', *rollup.column_names))}), {index})"
         for index, rollup in enumerate(grid.rollups)
     )
+    position = literal_column("lat", Double), literal_column("lng", Double)
+    x, y = (
+        column.compile(connection, compile_kwargs={"literal_binds": True})
+        for column in build_cell_columns(*position, _FINEST_LEVEL)
+    )
     statement = f"""
         CREATE TEMPORARY TABLE grid_changes AS
-        SELECT id, weight, signature_ids, lat, lng, {_X_SQL} AS x, {_Y_SQL} AS y
+        SELECT id, weight, signature_ids, lat, lng, {x} AS x, {y} AS y
         FROM (
             SELECT id, change.*
             FROM (

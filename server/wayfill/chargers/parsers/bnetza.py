@@ -10,7 +10,6 @@ from zoneinfo import ZoneInfo
 from wayfill.chargers.models import StoredChargePoint
 from wayfill.chargers.operators import build_operator_key
 from wayfill.chargers.parsers.weekly_hours import format_weekly_hours
-from wayfill.opening_hours.expressions import ALWAYS_OPEN
 from wayfill.chargers.records import (
     ChargerRow,
     build_charge_point,
@@ -28,6 +27,7 @@ from wayfill.feeds.fields import (
 )
 from wayfill.feeds.readers.csv import CsvLayout, CsvRow, parse_csv
 from wayfill.feeds.records import ParsedItem
+from wayfill.opening_hours.expressions import ALWAYS_OPEN
 
 GERMANY = BoundingBox(west=5.8, south=47.2, east=15.1, north=55.1)
 TIME_ZONE = ZoneInfo("Europe/Berlin")

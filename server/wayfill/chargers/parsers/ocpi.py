@@ -9,7 +9,6 @@ from typing import BinaryIO
 from wayfill.chargers.models import StoredChargePoint, StoredConnector
 from wayfill.chargers.parsers.json_fields import get_object, get_objects, get_utc_time
 from wayfill.chargers.parsers.weekly_hours import format_weekly_hours
-from wayfill.opening_hours.expressions import ALWAYS_OPEN
 from wayfill.chargers.records import (
     ChargerRow,
     build_charge_point,
@@ -22,6 +21,7 @@ from wayfill.feeds.errors import FileFormatError, RecordError
 from wayfill.feeds.fields import clean_text, parse_position
 from wayfill.feeds.readers.json import JsonObject, read_json_objects, read_json_outline
 from wayfill.feeds.records import ParsedItem, parse_or_reject
+from wayfill.opening_hours.expressions import ALWAYS_OPEN
 
 SUCCESS_STATUS_CODES = range(1000, 2000)
 HIDDEN_STATUSES = {"PLANNED", "REMOVED"}

@@ -97,7 +97,9 @@ def _find_payment_methods(tags: Mapping[str, str]) -> Iterator[PaymentMethod]:
 
 
 def _parse_points(tags: Mapping[str, str]) -> list[StoredChargePoint]:
-    socket_names = [name for name in PLUG_TYPES if tags.get(f"socket:{name}", "no") not in {"no", "0"}]
+    socket_names = [
+        name for name in PLUG_TYPES if tags.get(f"socket:{name}", "no") not in {"no", "0"}
+    ]
     # The station's output is that of a socket only if there is no other kind of socket.
     default_output = tags.get("charging_station:output", "") if len(socket_names) == 1 else ""
     points = [
