@@ -31,7 +31,7 @@ SELECT layer, kind, least(greatest(min_zoom, visible_zoom), 14), NULL, NULL, 0, 
 FROM areas
 
 UNION ALL
-SELECT 'place', kind, least(visible_zoom + 3, 14), name, NULL, 0, false,
+SELECT 'place', kind, least(visible_zoom + 4, 14), name, NULL, 0, false,
        (ST_MaximumInscribedCircle(geometry)).center
 FROM areas
 WHERE name IS NOT NULL AND kind IN ('water', 'park');

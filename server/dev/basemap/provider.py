@@ -38,7 +38,8 @@ WORLD_WIDTH_M = 40_075_017
 class LocalBasemap:
     brand_name = None
 
-    def __init__(self, database_url: PostgresDsn | str) -> None:
+    def __init__(self, database_url: PostgresDsn | str, copyright_text: str) -> None:
+        self._copyright_text = copyright_text
         self._engine = create_api_engine(database_url, pool_size=4)
 
     def build_style(self, appearance: MapAppearance, tile_url_template: str) -> dict[str, Any]:
@@ -57,7 +58,7 @@ class LocalBasemap:
         return Tile(content or b"", TILE_HEADERS)
 
     async def fetch_copyright(self, appearance: MapAppearance, area: BoundingBox, zoom: int) -> str:
-        return "© OpenStreetMap contributors"
+        return self._copyright_text
 
     async def close(self) -> None:
         await self._engine.dispose()

@@ -1,5 +1,6 @@
 """The MapLibre style of the local basemap. The app supplies the font files."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Any
 
@@ -24,14 +25,16 @@ class RoadStyle:
 # In drawing order.
 ROAD_STYLES = {
     "service": RoadStyle("minor", {14: 0.8, 16: 3.5, 19: 18}),
-    "street": RoadStyle("minor", {11: 0.3, 13: 1.1, 14: 2.4, 16: 7.5, 19: 42}),
-    "tertiary": RoadStyle("major", {10: 0.5, 12: 1.5, 14: 3.8, 16: 10, 19: 50}),
+    "street": RoadStyle("minor", {11: 0.4, 13: 1.4, 14: 2.4, 16: 7.5, 19: 42}),
+    "tertiary": RoadStyle("major", {10: 0.7, 12: 1.9, 14: 3.8, 16: 10, 19: 50}),
     "ramp": RoadStyle("motorway", {11: 0.5, 14: 2.5, 16: 7, 19: 36}),
     "secondary": RoadStyle("major", {9: 0.8, 12: 2.4, 14: 5, 16: 12, 19: 56}),
     "primary": RoadStyle("primary", {7: 0.5, 9: 1.3, 12: 3, 14: 6, 16: 13, 19: 62}),
     "motorway": RoadStyle("motorway", {5: 0.6, 9: 2, 12: 3.4, 14: 5.5, 16: 13, 19: 66}),
 }
-CASING_WIDTHS = {9: 0.35, 13: 0.6, 16: 1.1}
+CASING_WIDTHS = {9: 0.45, 13: 0.7, 16: 1.1}
+MINOR_CASING_WIDTHS = {11: 0.1, 13: 0.45, 16: 1.0}
+SETTLEMENT_KINDS = ("village", "town", "city")
 
 
 def build_style(scheme: ColorScheme, tile_url_template: str) -> dict[str, Any]:
@@ -56,14 +59,15 @@ def build_style(scheme: ColorScheme, tile_url_template: str) -> dict[str, Any]:
 
 def _build_area_layers(palette: Palette) -> list[Layer]:
     river_width = _interpolate({8: 0.6, 12: 2, 16: 16, 19: 90})
+    land_opacity = _interpolate({7: 0.45, 11: 1})
     building_paint = {
         "fill-color": palette.building,
         "fill-outline-color": palette.building_outline,
-        "fill-opacity": _interpolate({14: 0, 15: 1}),
+        "fill-opacity": _interpolate({14: 0, 14.6: 1}),
     }
     return [
         *(
-            _build_layer("fill", "land", kind, {"fill-color": color})
+            _build_layer("fill", "land", kind, {"fill-color": color, "fill-opacity": land_opacity})
             for kind, color in palette.land.items()
         ),
         _build_layer("line", "waterway", "stream", {"line-color": palette.water}),
@@ -89,7 +93,7 @@ def _build_line_layers(palette: Palette) -> list[Layer]:
         casing_paint = {
             "line-color": casing_color,
             "line-gap-width": width,
-            "line-width": _interpolate(CASING_WIDTHS),
+            "line-width": _interpolate(MINOR_CASING_WIDTHS if road.tier == "minor" else CASING_WIDTHS),
             "line-opacity": opacity,
         }
         fill_paint = {"line-color": fill_color, "line-width": width, "line-opacity": opacity}
@@ -129,14 +133,15 @@ def _build_label_layers(palette: Palette) -> list[Layer]:
             layout |= {"symbol-placement": "line", "symbol-spacing": 320, "text-max-angle": 30}
         halo = palette.water if kind in ("water", "ferry") else palette.halo
         paint = {"text-color": color, "text-halo-color": halo, "text-halo-width": 1.3}
-        return _build_layer("symbol", source_layer, kind, paint, layout) | {"minzoom": min_zoom}
+        zoom_range = {"minzoom": min_zoom, "maxzoom": 14.8 if kind in SETTLEMENT_KINDS else 24}
+        return _build_layer("symbol", source_layer, kind, paint, layout) | zoom_range
 
     street_sizes: dict[int, float] = {13: 10, 18: 13}
     return [
         build_label("waterway", "river", palette.water_text, "Regular", street_sizes, 12),
         build_label("road", "ferry", palette.water_text, "Regular", street_sizes, 12),
-        build_label("road", "street", palette.minor_text, "Regular", street_sizes, 14.8),
-        build_label("road", "tertiary", palette.minor_text, "Regular", street_sizes, 13.8),
+        build_label("road", "street", palette.minor_text, "Regular", street_sizes, 14.3),
+        build_label("road", "tertiary", palette.minor_text, "Regular", street_sizes, 13.3),
         build_label("road", "secondary", palette.minor_text, "Medium", street_sizes, 13),
         build_label("road", "primary", palette.minor_text, "Medium", street_sizes, 12),
         build_label("road", "motorway", palette.minor_text, "SemiBold", street_sizes, 10),
@@ -168,6 +173,6 @@ def _build_layer(
     }
 
 
-def _interpolate(values_by_zoom: dict[int, float]) -> Expression:
+def _interpolate(values_by_zoom: Mapping[Any, float]) -> Expression:
     stops = [item for stop in values_by_zoom.items() for item in stop]
     return ["interpolate", ["exponential", 1.4], ["zoom"], *stops]

@@ -21,6 +21,7 @@ BENEFIT_OPERATORS = ("Seetank", "Alpina")
 
 TIME_ZONE = ZoneInfo("Europe/Berlin")
 PRICE_CHANGE_INTERVAL = timedelta(hours=3)
+CHANGING_STATION_COUNT = 15
 STALE_PRICE_AGE = timedelta(days=3)
 # Of every 25 stations, the one at each of these indexes has only stale prices, or none.
 STALE_STATION_INDEX, UNPRICED_STATION_INDEX = 5, 19
@@ -85,6 +86,22 @@ def compute_price(station: DemoStation, fuel_type: str, changed_at: datetime) ->
 
 def load_fuel_prices(connection: Connection, now: datetime) -> None:
     import_demo_text(connection, "fuel-csv", format_csv(generate_price_rows(now, timedelta())), now)
+
+
+def change_fuel_prices(connection: Connection, now: datetime) -> None:
+    """Have a few stations report new prices now, so that live updates can be watched."""
+    random = Random(now.isoformat())
+    station_ids = [station.id for station in list_priced_stations() if not station.is_stale]
+    changes = {
+        station_id: random.choice((-0.02, -0.01, 0.01, 0.02))
+        for station_id in random.sample(station_ids, CHANGING_STATION_COUNT)
+    }
+    rows = list(generate_price_rows(now, timedelta()))
+    for row in rows:
+        if change := changes.get(str(row["station_id"])):
+            price = float(str(row["price"])) + change
+            row.update(price=f"{price:.3f}", updated_at=now.isoformat(timespec="seconds"))
+    import_demo_text(connection, "fuel-csv", format_csv(rows), now)
 
 
 def load_fuel_benefits(connection: Connection, now: datetime) -> None:

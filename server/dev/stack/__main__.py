@@ -18,6 +18,7 @@ from pathlib import Path
 from pydantic import Field, HttpUrl
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
+from sqlalchemy.exc import SQLAlchemyError
 
 from dev.database import DEFAULT_DATABASE_URL, replace_database_name
 from dev.errors import SetupError
@@ -31,7 +32,7 @@ from dev.stack.databases import (
     run_steps,
 )
 from dev.stack.regions import Region, select_region
-from dev.stack.services import TEST_ENVIRONMENT, build_environment, run_api
+from dev.stack.services import TEST_ENVIRONMENT, build_environment, run_api, run_job_worker
 from wayfill.feeds.errors import FeedError
 from wayfill.settings import SettingsError, load_settings
 
@@ -65,14 +66,20 @@ def run_development_stack(settings: StackSettings, resources: ExitStack) -> None
     api = resources.enter_context(
         run_api(environment, settings.api_host, settings.api_port, reload=True)
     )
+    worker = resources.enter_context(run_job_worker(environment))
     run_steps(database_url, region.startup_steps)
     displayed_url = make_url(database_url).render_as_string(hide_password=True)
     report_ready(api, settings.api_port, environment | {"DATABASE_URL": displayed_url})
 
-    while api.poll() is None:
+    while True:
         time.sleep(PERIODIC_STEP_INTERVAL_S)
-        run_steps(database_url, region.periodic_steps)
-    raise SetupError(f"The API exited with status {api.returncode}.")
+        for name, process in (("The API", api), ("The Celery worker", worker)):
+            if process.poll() is not None:
+                raise SetupError(f"{name} exited with status {process.returncode}.")
+        try:
+            run_steps(database_url, region.periodic_steps)
+        except (FeedError, SQLAlchemyError) as error:
+            print(f"Updating the demo data failed: {str(error).splitlines()[0]}", file=sys.stderr)
 
 
 def run_test_stack(settings: StackSettings, resources: ExitStack) -> None:
@@ -141,4 +148,5 @@ def main() -> None:
         sys.exit(str(error))
 
 
-main()
+if __name__ == "__main__":
+    main()

@@ -9,6 +9,7 @@ from pathlib import Path
 
 import psycopg
 from psycopg import sql
+from pydantic import PostgresDsn
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -26,6 +27,8 @@ TEMPLATE_PREFIX = f"wayfill_template_{hashlib.sha256(bytes(SERVER_DIRECTORY)).he
 
 def check_database_server(database_url: str) -> None:
     try:
+        if not PostgresDsn(database_url).path:
+            raise ValueError("the URL names no database")
         with connect_to_server(database_url) as server:
             query = "SELECT FROM pg_available_extensions WHERE name = 'postgis'"
             has_postgis = server.execute(query).rowcount == 1

@@ -3,12 +3,14 @@
 import os
 import secrets
 import sys
+import tempfile
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from pathlib import Path
 
 from dev.cache import SERVER_DIRECTORY, build_cached_directory
 from dev.processes import Process, run_process
+from wayfill.database import build_driver_url
 
 # Many browser contexts share one address in tests.
 TEST_ENVIRONMENT = {
@@ -31,7 +33,7 @@ def build_environment(
         **{name: os.environ.get(name) or value for name, value in defaults.items()},
         "DATABASE_URL": database_url,
         "VALHALLA_URL": valhalla_url,
-        "IS_DEMO_DATA": str(is_demo),
+        **({"BASEMAP_COPYRIGHT": "Schematic demo map"} if is_demo else {}),
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(smtp_port),
         "SMTP_SECURITY": "none",
@@ -48,6 +50,20 @@ def run_api(
         arguments += ["--reload", "--reload-dir=wayfill", "--reload-dir=dev"]
     with _run_module(arguments, environment) as process:
         yield process
+
+
+@contextmanager
+def run_job_worker(environment: Mapping[str, str]) -> Iterator[Process]:
+    """Run a Celery worker with beat. The default broker is the development database."""
+    database_url = build_driver_url(environment["DATABASE_URL"], "psycopg")
+    default_broker_url = f"sqla+{database_url.render_as_string(hide_password=False)}"
+    broker_url = os.environ.get("CELERY_BROKER_URL") or default_broker_url
+    # Beat's state stays out of the source tree.
+    with tempfile.TemporaryDirectory(prefix="celery-beat-") as state_directory:
+        arguments = ["celery", "--quiet", "--app=wayfill.jobs.app", "worker", "--concurrency=1"]
+        arguments += ["--beat", f"--schedule={state_directory}/schedule", "--loglevel=WARNING"]
+        with _run_module(arguments, {**environment, "CELERY_BROKER_URL": broker_url}) as process:
+            yield process
 
 
 @contextmanager
