@@ -10,8 +10,10 @@ export interface BackendAddresses {
   apiPort: number;
   databaseUrl: string;
   valhallaUrl: string;
-  /** Holds one JSON file per received mail. Empty in development mode, which prints mail. */
-  mailDirectory: string;
+  /** In test mode: holds one JSON file per received mail. */
+  mailDirectory?: string;
+  /** With a real extract: "lat,lng" of a position inside it. */
+  previewPosition?: string;
 }
 
 export interface Backend {

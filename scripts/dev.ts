@@ -45,7 +45,11 @@ async function main(): Promise<void> {
   const expoArguments = [require.resolve('expo/bin/cli'), 'start', '--dev-client'];
   const expo = spawn(process.execPath, [...expoArguments, '--port', String(expoPort)], {
     cwd: DEV_APP_DIRECTORY,
-    env: { ...process.env, EXPO_PUBLIC_API_PORT: String(backend.addresses.apiPort) },
+    env: {
+      EXPO_PUBLIC_PREVIEW_POSITION: backend.addresses.previewPosition,
+      ...process.env,
+      EXPO_PUBLIC_API_PORT: String(backend.addresses.apiPort),
+    },
     stdio: 'inherit',
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {

@@ -93,7 +93,9 @@ def _build_line_layers(palette: Palette) -> list[Layer]:
         casing_paint = {
             "line-color": casing_color,
             "line-gap-width": width,
-            "line-width": _interpolate(MINOR_CASING_WIDTHS if road.tier == "minor" else CASING_WIDTHS),
+            "line-width": _interpolate(
+                MINOR_CASING_WIDTHS if road.tier == "minor" else CASING_WIDTHS
+            ),
             "line-opacity": opacity,
         }
         fill_paint = {"line-color": fill_color, "line-width": width, "line-opacity": opacity}

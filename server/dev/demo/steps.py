@@ -1,6 +1,6 @@
 """What loads the demo data. Each step takes a connection and the current time."""
 
-from dev.demo.fuel import load_fuel_benefits, load_fuel_prices
+from dev.demo.fuel import change_fuel_prices, load_fuel_benefits, load_fuel_prices
 from dev.demo.importing import load_extract
 
 INITIAL_STEPS = (
@@ -12,5 +12,5 @@ INITIAL_STEPS = (
 STARTUP_STEPS = (load_fuel_prices,)
 """Run at every start, for data that is relative to the current time. Keep them fast."""
 
-PERIODIC_STEPS = (load_fuel_prices,)
+PERIODIC_STEPS = (change_fuel_prices,)
 """Run repeatedly while `npm run dev` runs, and never during tests."""

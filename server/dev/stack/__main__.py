@@ -28,6 +28,7 @@ from dev.routing_engine import run_valhalla
 from dev.stack.databases import (
     check_database_server,
     copy_template_database,
+    find_road_network_centre,
     prepare_database,
     run_steps,
 )
@@ -68,8 +69,10 @@ def run_development_stack(settings: StackSettings, resources: ExitStack) -> None
     )
     worker = resources.enter_context(run_job_worker(environment))
     run_steps(database_url, region.startup_steps)
-    displayed_url = make_url(database_url).render_as_string(hide_password=True)
-    report_ready(api, settings.api_port, environment | {"DATABASE_URL": displayed_url})
+    details = {"databaseUrl": make_url(database_url).render_as_string(hide_password=True)}
+    if not region.is_demo:
+        details["previewPosition"] = find_road_network_centre(database_url)
+    report_ready(api, settings.api_port, environment, **details)
 
     while True:
         time.sleep(PERIODIC_STEP_INTERVAL_S)
@@ -94,7 +97,7 @@ def run_test_stack(settings: StackSettings, resources: ExitStack) -> None:
         run_api(environment | TEST_ENVIRONMENT, LOOPBACK_HOST, port, reload=False)
     )
     run_steps(database_url, region.startup_steps)
-    report_ready(api, port, environment, mail_directory)
+    report_ready(api, port, environment, mailDirectory=str(mail_directory))
     raise SetupError(f"The API exited with status {api.wait()}.")
 
 
@@ -116,17 +119,14 @@ def start_dependencies(
     )
 
 
-def report_ready(
-    api: Process, port: int, environment: dict[str, str], mail_directory: Path | None = None
-) -> None:
+def report_ready(api: Process, port: int, environment: dict[str, str], **details: str) -> None:
     wait_for_port("The API", api, port)
     addresses = {
         "apiPort": port,
         "databaseUrl": environment["DATABASE_URL"],
         "valhallaUrl": environment["VALHALLA_URL"],
-        "mailDirectory": str(mail_directory or ""),
     }
-    print(json.dumps(addresses), flush=True)
+    print(json.dumps(addresses | details), flush=True)
 
 
 def terminate_when_stdin_closes() -> None:

@@ -24,6 +24,16 @@ from wayfill.database import build_libpq_url, create_batch_engine
 # Database names are shared by every checkout that uses the same PostgreSQL server.
 TEMPLATE_PREFIX = f"wayfill_template_{hashlib.sha256(bytes(SERVER_DIRECTORY)).hexdigest()[:8]}_"
 
+ROAD_NETWORK_CENTRE_QUERY = """
+    WITH points AS (
+        SELECT ST_StartPoint(geometry) AS point FROM dev.basemap_features WHERE layer = 'road'
+    )
+    SELECT ST_Y(ST_Transform(point, 4326)), ST_X(ST_Transform(point, 4326))
+    FROM points
+    ORDER BY point <-> (SELECT ST_GeometricMedian(ST_Collect(point), 10) FROM points)
+    LIMIT 1
+"""
+
 
 def check_database_server(database_url: str) -> None:
     try:
@@ -72,6 +82,15 @@ def prepare_database(database_url: str, region: Region) -> None:
         connection.execute("ANALYZE")
         connection.execute("DELETE FROM dev.regions")
         connection.execute("INSERT INTO dev.regions VALUES (%s, %s)", (region.name, digest))
+
+
+def find_road_network_centre(database_url: str) -> str:
+    """Return "lat,lng" of the point on a road that is nearest to the median of all roads."""
+    with psycopg.connect(build_libpq_url(database_url)) as connection:
+        row = connection.execute(ROAD_NETWORK_CENTRE_QUERY).fetchone()
+    if row is None:
+        raise SetupError("The extract has no roads: set OSM_EXTRACT to another file.")
+    return f"{row[0]:.5f},{row[1]:.5f}"
 
 
 def run_steps(database_url: str, steps: Sequence[Step]) -> None:

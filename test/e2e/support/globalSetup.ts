@@ -7,7 +7,13 @@ export default async function startStack(): Promise<() => Promise<void>> {
     startBackend('test'),
     process.env.PREVIEW_URL || startPreviewServer(),
   ]);
-  const { apiPort, ...addresses } = backend.addresses;
-  publishStack({ ...addresses, apiUrl: `http://127.0.0.1:${apiPort}`, previewUrl });
+  const { apiPort, databaseUrl, valhallaUrl, mailDirectory } = backend.addresses;
+  publishStack({
+    databaseUrl,
+    valhallaUrl,
+    mailDirectory: mailDirectory!,
+    apiUrl: `http://127.0.0.1:${apiPort}`,
+    previewUrl,
+  });
   return backend.stop;
 }

@@ -1,7 +1,8 @@
 import type { BackendAddresses } from '../../../scripts/backend';
 
 /** The services of one test run. All tests share them, so each test uses its own accounts. */
-export interface Stack extends Omit<BackendAddresses, 'apiPort'> {
+export interface Stack extends Pick<BackendAddresses, 'databaseUrl' | 'valhallaUrl'> {
+  mailDirectory: string;
   apiUrl: string;
   previewUrl: string;
 }
