@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppEffects } from '@/components/app/AppEffects';
 import { AppProviders } from '@/components/app/AppProviders';
 import { useStartup } from '@/components/app/useStartup';
+import { PlaceSheet } from '@/components/places/PlaceSheet';
 
 export { AppErrorBoundary as ErrorBoundary } from '@/components/app/AppErrorBoundary';
 
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactNode {
     <AppProviders>
       <AppEffects />
       <Stack screenOptions={{ headerShown: false }} />
+      <PlaceSheet />
     </AppProviders>
   );
 }

@@ -19,6 +19,7 @@ Object.assign(window, { wayfill: previewControls });
 configureApi({ baseUrl: previewOptions.apiUrl });
 registerApp({
   MapView: PreviewMap,
+  openSocket: (url) => new WebSocket(url),
   location,
   routing: httpRouting,
 });

@@ -2,8 +2,17 @@ import { useDebouncedValue } from './useDebouncedValue';
 
 const SLOW_RESPONSE_MS = 3000;
 
+interface QueryStatus {
+  isFetching: boolean;
+  isError: boolean;
+  dataUpdatedAt: number;
+  errorUpdatedAt: number;
+}
+
 /** True when the last request of `query` failed or the current one is slow. */
-export function useIsUnreachable(query: { isError: boolean; isFetching: boolean }): boolean {
+export function useIsUnreachable(query: QueryStatus): boolean {
   const isSlow = useDebouncedValue(query.isFetching, query.isFetching ? SLOW_RESPONSE_MS : 0);
-  return query.isError || (query.isFetching && isSlow);
+  // `isError` alone resets while a query without data is being retried.
+  const hasFailed = query.isError || query.errorUpdatedAt > query.dataUpdatedAt;
+  return hasFailed || (query.isFetching && isSlow);
 }

@@ -6,5 +6,6 @@ import { NativeMapView } from './NativeMapView';
 export const deviceServices: Services = {
   MapView: NativeMapView,
   location: deviceLocation,
+  openSocket: (url) => new WebSocket(url),
   routing: httpRouting,
 };

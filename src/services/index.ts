@@ -1,5 +1,7 @@
 import { createContext, use, type ComponentType } from 'react';
 
+import type { LiveSocket } from '@/api/liveConnection';
+
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
 import type { RoutingService } from './routing';
@@ -8,6 +10,7 @@ import type { RoutingService } from './routing';
 export interface Services {
   MapView: ComponentType<MapViewProps>;
   location: LocationService;
+  openSocket: (url: string) => LiveSocket;
   routing: RoutingService;
 }
 

@@ -32,6 +32,8 @@ export interface Formatters {
   /** "just now", "5 min ago", "3 h ago" or "2 days ago". */
   formatAge(date: DateInput, now?: number): string;
   formatTime(date: DateInput): string;
+  /** Formats a wall-clock time given as HH:MM, without a time zone conversion. */
+  formatClockTime(time: string): string;
   /** A date without a time ("2027-03-31") is formatted as that calendar day in every time zone. */
   formatDate(date: DateInput, options?: Intl.DateTimeFormatOptions): string;
 }
@@ -122,6 +124,11 @@ export function createFormatters(locale: string, units: UnitSystem, t: TFunction
 
     formatTime: (date) =>
       getDateFormat({ hour: 'numeric', minute: '2-digit' }).format(new Date(date)),
+
+    formatClockTime: (time) =>
+      getDateFormat({ hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
+        new Date(`2000-01-01T${time}:00Z`),
+      ),
 
     formatDate(date, options = { day: 'numeric', month: 'short', year: 'numeric' }) {
       const isCalendarDay = typeof date === 'string' && !date.includes('T');

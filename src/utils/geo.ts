@@ -59,3 +59,10 @@ export function createFeatureCollection(features: Feature[]): FeatureCollection 
 export function formatCoordinates({ lat, lng }: LatLng): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
+
+/** The bounds of a circle, limited to valid coordinates. */
+export function getBoundsAround(center: LatLng, radiusM: number): Bounds {
+  const ruler = new CheapRuler(center.lat, 'meters');
+  const [west, south, east, north] = ruler.bufferPoint(toCoordinates(center), radiusM);
+  return [Math.max(-180, west), Math.max(-90, south), Math.min(180, east), Math.min(90, north)];
+}

@@ -3,6 +3,7 @@ import type { LocationPermission } from '@/services/location';
 
 import { createSimulatedLocation } from '../../dev/simulatedLocation';
 import { FakeMapView } from './FakeMapView';
+import { FakeSocket } from './FakeSocket';
 import { createFakeRouting } from './fakeRouting';
 
 export const TEST_POSITION = { lat: 47.66, lng: 9.17 };
@@ -10,6 +11,7 @@ export const TEST_POSITION = { lat: 47.66, lng: 9.17 };
 export function createFakeServices(permission: LocationPermission = 'granted') {
   return {
     MapView: FakeMapView,
+    openSocket: jest.fn(() => new FakeSocket()),
     location: createSimulatedLocation(TEST_POSITION, permission),
     routing: createFakeRouting(),
   } satisfies Services;

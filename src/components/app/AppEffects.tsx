@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { showToast } from '@/components/ui';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useLocationTracking } from '@/hooks/useLocation';
 import { i18n } from '@/i18n';
 import { subscribeToWriteErrors } from '@/store/createPersistedStore';
@@ -19,6 +20,7 @@ function useRefetchTriggers(): void {
 /** Hosts the hooks that run for as long as the app does. */
 export function AppEffects(): null {
   useLocationTracking();
+  useLiveUpdates();
   useRefetchTriggers();
   useEffect(() => subscribeToWriteErrors(() => showToast(i18n.t('errors.storage'))), []);
   return null;

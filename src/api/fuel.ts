@@ -1,0 +1,50 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { LatLng } from '@/utils/geo';
+
+import { api, readData, type Schemas } from './client';
+import type { PlaceSource } from './places';
+
+export type FuelType = Schemas['FuelType'];
+export type FuelPrice = Schemas['FuelPrice'];
+export type FuelStation = Schemas['NearbyFuelStation'];
+export type FuelStationDetail = Schemas['FuelStationDetail'];
+export type FuelPin = Schemas['FuelPin'];
+
+export const FUEL_TYPES: FuelType[] = ['E10', 'E5', 'DIESEL', 'CNG', 'LPG'];
+
+export interface FuelFilters {
+  fuelType: FuelType;
+  sort: Schemas['FuelSort'];
+  operators: Pick<Schemas['FuelOperator'], 'key' | 'name'>[];
+  benefitOnly: boolean;
+  openNow: boolean;
+}
+
+function getFilterQuery({ fuelType, operators, benefitOnly, openNow }: FuelFilters) {
+  return { fuelType, operator: operators.map(({ key }) => key), benefitOnly, openNow };
+}
+
+export const fuelSource: PlaceSource<FuelFilters, FuelStation, FuelStationDetail> = {
+  layer: 'fuel',
+  fetchPage: (pageQuery, filters, signal) => {
+    const query = { ...pageQuery, ...getFilterQuery(filters), sort: filters.sort };
+    return readData(api.GET('/fuel', { params: { query }, signal }));
+  },
+  fetchDetail: (id, signal) =>
+    readData(api.GET('/fuel/{id}', { params: { path: { id } }, signal })),
+  getPinQuery: getFilterQuery,
+  isSortedByDistance: ({ sort }) => sort === 'distance',
+};
+
+export function useFuelOperators(
+  { lat, lng }: LatLng,
+  radiusKm: number,
+): UseQueryResult<Schemas['FuelOperator'][]> {
+  const query = { lat, lng, radiusKm };
+  return useQuery({
+    queryKey: ['fuelOperators', query],
+    queryFn: async ({ signal }) =>
+      (await readData(api.GET('/fuel/operators', { params: { query }, signal }))).items,
+  });
+}

@@ -1,0 +1,131 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ErrorState,
+  ListRow,
+  OptionRow,
+  Section,
+  Sheet,
+  SkeletonList,
+  Text,
+  TextField,
+} from '@/components/ui';
+
+const MAX_VISIBLE_OPERATORS = 60;
+/** The API's limit for a set-valued filter. */
+const MAX_SELECTED_OPERATORS = 100;
+
+/** `key` is the filter value; `name` is stored with it, to label the filter anywhere. */
+export interface Operator {
+  key: string;
+  name: string;
+}
+
+interface OperatorPickerProps {
+  /** The operators around the list's centre, most stations first. */
+  operators: UseQueryResult<(Operator & { stationCount: number })[]>;
+  selected: Operator[];
+  onChange: (selected: Operator[]) => void;
+}
+
+function normalizeName(name: string): string {
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .trim()
+    .toLowerCase();
+}
+
+/** A row of the filter sheet that opens a searchable list of operators. */
+export function OperatorPicker({ operators, selected, onChange }: OperatorPickerProps): ReactNode {
+  const { t } = useTranslation(['map', 'common']);
+  const [searchText, setSearchText] = useState('');
+  // The selection at the time of opening comes first, and rows stay in place while it changes.
+  const [pinned, setPinned] = useState<Operator[] | null>(null);
+  const close = () => setPinned(null);
+
+  const stationCounts = new Map(
+    operators.data?.map(({ key, stationCount }) => [key, stationCount]),
+  );
+  const matches = [
+    ...new Map(
+      [...(pinned ?? []), ...(operators.data ?? [])].map(({ key, name }) => [key, { key, name }]),
+    ).values(),
+  ].filter(({ name }) => normalizeName(name).includes(normalizeName(searchText)));
+  const isSelected = ({ key }: Operator) => selected.some((operator) => operator.key === key);
+
+  function toggleOperator(operator: Operator): void {
+    onChange(
+      isSelected(operator)
+        ? selected.filter(({ key }) => key !== operator.key)
+        : [...selected, operator].slice(-MAX_SELECTED_OPERATORS),
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        title={t('operators.title')}
+        value={
+          selected.length > 1
+            ? t('operators.selectedCount', { count: selected.length })
+            : (selected[0]?.name ?? t('operators.all'))
+        }
+        onPress={() => {
+          setSearchText('');
+          setPinned(selected);
+        }}
+      />
+      <Sheet
+        visible={pinned !== null}
+        onClose={close}
+        title={t('operators.title')}
+        snapPoints={['100%']}
+        header={
+          <TextField
+            label={t('operators.search')}
+            placeholder={t('operators.search')}
+            hideLabel
+            icon={Search}
+            autoCorrect={false}
+            returnKeyType="search"
+            onChangeText={setSearchText}
+          />
+        }
+        footer={<Button label={t('common:actions.done')} onPress={close} />}
+      >
+        {matches.length > 0 && (
+          <Section
+            footer={matches.length > MAX_VISIBLE_OPERATORS ? t('operators.more') : undefined}
+          >
+            {matches.slice(0, MAX_VISIBLE_OPERATORS).map((operator) => (
+              <OptionRow
+                key={operator.key}
+                role="checkbox"
+                title={operator.name}
+                subtitle={t('operators.stationCount', {
+                  count: stationCounts.get(operator.key) ?? 0,
+                })}
+                selected={isSelected(operator)}
+                onPress={() => toggleOperator(operator)}
+              />
+            ))}
+          </Section>
+        )}
+        {operators.isPending && <SkeletonList />}
+        {operators.isLoadingError && (
+          <ErrorState error={operators.error} onRetry={operators.refetch} />
+        )}
+        {operators.data && matches.length === 0 && (
+          <Text color="secondary" className="py-8 text-center">
+            {t('operators.noMatch')}
+          </Text>
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { expect, test } from '../e2e/support';
+
+// Controls are found by test id or position, since the projects differ in language.
+const TAB_NEARBY = 1;
+
+test('Map Home', async ({ app }) => {
+  await app.open();
+  await app.waitForMap();
+  await app.takeScreenshot('map-home');
+
+  await app.page.getByTestId('price').click();
+  await expect(app.page.getByRole('dialog')).toBeInViewport();
+  await app.takeScreenshot('map-station');
+  await app.page.getByRole('button', { name: /^(Close|Schließen)$/ }).click();
+
+  await app.moveMap({ lat: 47.62, lng: 9.38 }, 8.6);
+  await app.takeScreenshot('map-clusters');
+});
+
+test('Fuel List', async ({ app }) => {
+  const { page } = app;
+  await app.open('/nearby');
+  await page.getByTestId('place-row').first().getByRole('button').last().click();
+  await app.takeScreenshot('fuel-list');
+
+  await page.getByTestId('place-row').nth(1).click();
+  await app.takeScreenshot('fuel-station');
+  const title = (await page.getByRole('dialog').getByRole('heading').first().boundingBox())!;
+  await page.mouse.move(title.x + 20, title.y);
+  await page.mouse.down();
+  await page.mouse.move(title.x + 20, 10, { steps: 8 });
+  await page.mouse.up();
+  await app.takeScreenshot('fuel-station-expanded');
+  await page.getByRole('button', { name: /^(Close|Schließen)$/ }).click();
+
+  await page.getByRole('button', { name: /^Filters?$/ }).click();
+  await page.getByRole('switch').first().click();
+  await app.takeScreenshot('fuel-filters');
+
+  await page.getByRole('button', { name: /^(Operators|Betreiber)/ }).click();
+  await page.getByRole('checkbox').first().click();
+  await app.takeScreenshot('fuel-operators');
+});
+
+test('offline and without location', async ({ app }) => {
+  const { page } = app;
+  await app.open('/', { permission: 'denied' });
+  await app.waitForMap();
+  await app.takeScreenshot('map-location-denied');
+  await page.getByRole('tab').nth(TAB_NEARBY).click();
+  await app.takeScreenshot('fuel-list-location-denied');
+
+  await app.goOffline();
+  await app.open('/nearby', { permission: 'granted', position: { lat: 48.5, lng: 9 } });
+  await app.takeScreenshot('fuel-list-error');
+});
