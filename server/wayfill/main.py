@@ -1,7 +1,7 @@
 """The production entry point, which `wayfill serve` runs."""
 
 from fastapi import FastAPI
-from pydantic import SecretStr
+from pydantic import EmailStr, SecretStr
 
 from wayfill.application import create_app
 from wayfill.basemap.google import GoogleBasemap
@@ -11,6 +11,8 @@ from wayfill.settings import ApiSettings, load_settings
 
 class ProductionSettings(ApiSettings):
     google_maps_api_key: SecretStr
+    smtp_host: str
+    mail_from: EmailStr
 
 
 def create_production_app() -> FastAPI:

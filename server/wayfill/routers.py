@@ -1,25 +1,33 @@
 """Every router of the API."""
 
+from wayfill.auth.router import router as auth_router
 from wayfill.basemap.router import router as basemap_router
 from wayfill.chargers.router import router as chargers_router
 from wayfill.coverage.router import router as coverage_router
+from wayfill.feedback.router import router as feedback_router
 from wayfill.fuel.router import router as fuel_router
 from wayfill.health.router import router as health_router
 from wayfill.live.router import router as live_router
+from wayfill.members.router import router as members_router
 from wayfill.observability.router import router as observability_router
 from wayfill.pins.router import router as pins_router
 from wayfill.routing.router import router as routing_router
 from wayfill.search.router import router as search_router
+from wayfill.sync.router import router as sync_router
 
 ROUTERS = [
+    auth_router,
     basemap_router,
     chargers_router,
     coverage_router,
+    feedback_router,
     fuel_router,
     health_router,
     live_router,
+    members_router,
     observability_router,
     pins_router,
     routing_router,
     search_router,
+    sync_router,
 ]

@@ -13,6 +13,7 @@ Language = Literal["en", "de", "fr", "es", "pt", "it"]
 # PostgreSQL's text type cannot store NUL characters.
 NO_NUL_PATTERN = r"^[^\x00]*$"
 ShortText = Annotated[str, StringConstraints(max_length=200, pattern=NO_NUL_PATTERN)]
+RequiredShortText = Annotated[ShortText, StringConstraints(min_length=1)]
 
 
 class ApiModel(BaseModel):

@@ -1,6 +1,8 @@
 """Settings, read from the environment."""
 
-from pydantic import Field, FilePath, HttpUrl, PostgresDsn, SecretStr, ValidationError
+from typing import Literal
+
+from pydantic import EmailStr, Field, FilePath, HttpUrl, PostgresDsn, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -27,6 +29,14 @@ class ApiSettings(DatabaseSettings):
     google_maps_api_key: SecretStr | None = None
     google_logo_path: FilePath | None = None
     tile_requests_per_minute: int = Field(default=600, ge=1)
+
+    smtp_host: str = "localhost"
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: EmailStr = "no-reply@example.com"
+    sign_in_requests_per_client_per_hour: int = Field(default=100, ge=1)
 
 
 def load_settings[SettingsT: BaseSettings](settings_class: type[SettingsT]) -> SettingsT:

@@ -2,6 +2,7 @@
 
 from dev.demo.fuel import change_fuel_prices, load_fuel_benefits, load_fuel_prices
 from dev.demo.importing import load_extract
+from dev.demo.members import load_members
 
 INITIAL_STEPS = (
     load_extract,
@@ -9,7 +10,7 @@ INITIAL_STEPS = (
 )
 """Run once per database, in this order."""
 
-STARTUP_STEPS = (load_fuel_prices,)
+STARTUP_STEPS = (load_fuel_prices, load_members)
 """Run at every start, for data that is relative to the current time. Keep them fast."""
 
 PERIODIC_STEPS = (change_fuel_prices,)

@@ -4,7 +4,9 @@ from wayfill.main import create_production_app
 from wayfill.settings import SettingsError
 
 
-@pytest.mark.parametrize("variable", ["SECRET_KEY", "GOOGLE_MAPS_API_KEY", "VALHALLA_URL"])
+@pytest.mark.parametrize(
+    "variable", ["SECRET_KEY", "GOOGLE_MAPS_API_KEY", "VALHALLA_URL", "SMTP_HOST", "MAIL_FROM"]
+)
 def test_production_refuses_to_start_without(variable, monkeypatch):
     monkeypatch.delenv(variable, raising=False)
 

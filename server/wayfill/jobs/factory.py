@@ -8,6 +8,7 @@ from celery.schedules import crontab
 from pydantic import Field, SecretStr
 from sqlalchemy import Connection
 
+from wayfill.auth.cleanup import delete_expired_rows
 from wayfill.clock import Clock, get_system_time
 from wayfill.database import create_batch_engine
 from wayfill.feeds.settings import FeedSettings
@@ -15,7 +16,10 @@ from wayfill.feeds.tasks import add_feed_tasks
 from wayfill.fuel.history import delete_old_price_changes
 from wayfill.rate_limits.service import delete_expired_counters
 
-CLEANUP_STEPS: tuple[Callable[[Connection, datetime], None], ...] = (delete_expired_counters,)
+CLEANUP_STEPS: tuple[Callable[[Connection, datetime], None], ...] = (
+    delete_expired_counters,
+    delete_expired_rows,
+)
 """Run hourly, each in its own transaction."""
 
 

@@ -3,7 +3,10 @@ from typing import cast
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy.exc import SQLAlchemyError
 
+from wayfill.errors import DatabaseUnavailableError
+from wayfill.live.authentication import verify_subscription
 from wayfill.live.hub import LiveHub
 from wayfill.live.schemas import LiveClientMessage
 from wayfill.live.subscription import Subscription
@@ -29,6 +32,8 @@ async def stream_changes(websocket: WebSocket) -> None:
             pass
         except* ValidationError:
             await websocket.close(status.WS_1007_INVALID_FRAME_PAYLOAD_DATA, "Invalid message")
+        except* (DatabaseUnavailableError, SQLAlchemyError):
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER, "The database is unavailable")
 
 
 async def receive_messages(websocket: WebSocket, subscription: Subscription) -> None:
@@ -37,11 +42,16 @@ async def receive_messages(websocket: WebSocket, subscription: Subscription) -> 
         if frame["type"] == "websocket.disconnect":
             raise WebSocketDisconnect
         message = CLIENT_MESSAGE_ADAPTER.validate_json(frame.get("text") or "")
-        subscription.area = message.area
+        if message.type == "watch":
+            subscription.area = message.area
+        else:
+            subscription.set_token(message.token)
 
 
 async def send_messages(websocket: WebSocket, subscription: Subscription) -> None:
     while True:
         for message in await subscription.take_messages():
+            if message.type == "accountChanged":
+                await verify_subscription(websocket, subscription)
             await websocket.send_text(message.model_dump_json(by_alias=True))
         await asyncio.sleep(MIN_SEND_INTERVAL_S)

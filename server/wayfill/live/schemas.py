@@ -14,6 +14,16 @@ class WatchMessage(ApiModel):
     area: BoundingBox
 
 
+class AuthenticateMessage(ApiModel):
+    """Client to server: replaces the account whose changes are announced.
+
+    The server answers with `accountChanged`, so that the client pulls what it missed.
+    """
+
+    type: Literal["authenticate"]
+    token: str | None
+
+
 class PlacesChangedMessage(ApiModel):
     """Server to client: these places in the watched area have a new price or status."""
 
@@ -34,5 +44,5 @@ class RefreshMessage(ApiModel):
     type: Literal["refresh"]
 
 
-type LiveClientMessage = WatchMessage
+type LiveClientMessage = WatchMessage | AuthenticateMessage
 type LiveServerMessage = PlacesChangedMessage | AccountChangedMessage | RefreshMessage

@@ -21,6 +21,7 @@ class Subscription:
 
     def __init__(self) -> None:
         self.area: BoundingBox | None = None
+        self.token: str | None = None
         self.user_id: str | None = None
         self._changed_ids: defaultdict[LiveLayer, set[str]] = defaultdict(set)
         self._is_account_changed = False
@@ -32,8 +33,14 @@ class Subscription:
             case PlacesEvent():
                 self._add_place_changes(event)
             case AccountEvent() if event.user_id == self.user_id:
-                self._is_account_changed = True
-                self._has_messages.set()
+                self._announce_account_change()
+
+    def set_token(self, token: str | None) -> None:
+        """Replace the token. It is verified before each `accountChanged` message is sent."""
+        self.token = token
+        self.user_id = None
+        if token is not None:
+            self._announce_account_change()
 
     def request_refresh(self) -> None:
         self._needs_refresh = True
@@ -55,6 +62,10 @@ class Subscription:
         self._is_account_changed = self._needs_refresh = False
         self._has_messages.clear()
         return messages
+
+    def _announce_account_change(self) -> None:
+        self._is_account_changed = True
+        self._has_messages.set()
 
     def _add_place_changes(self, event: PlacesEvent) -> None:
         if self.area is None or self._needs_refresh:
