@@ -31,3 +31,6 @@ def watch_area(client, area=WORLD):
         websocket.send_json({"type": "watch", "area": area})
         wait_until(lambda: any(subscription.area for subscription in hub.subscriptions))
         yield websocket
+        # Leaving the block cancels the handler, which races with its reaction to the close frame.
+        websocket.close()
+        wait_until(lambda: not hub.subscriptions)
