@@ -2,6 +2,7 @@ import { configureApi } from '@/api/client';
 import { registerApp } from '@/registerApp';
 import { httpRouting } from '@/services/httpRouting';
 
+import { previewAccountServices } from './previewAccountServices';
 import { getVisibleMap, PreviewMap } from './PreviewMap';
 import { previewOptions } from './previewOptions';
 import { createSimulatedLocation } from './simulatedLocation';
@@ -18,6 +19,7 @@ Object.assign(window, { wayfill: previewControls });
 
 configureApi({ baseUrl: previewOptions.apiUrl });
 registerApp({
+  ...previewAccountServices,
   MapView: PreviewMap,
   openSocket: (url) => new WebSocket(url),
   location,

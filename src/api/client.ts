@@ -70,7 +70,8 @@ async function sendRequest(request: Request): Promise<Response> {
   }
   const response = await fetchWithTimeout(request);
   if (response.ok) return response;
-  if (response.status === 401 && token) configuration.onUnauthorized(token);
+  const sentToken = request.headers.get('Authorization')?.replace('Bearer ', '');
+  if (response.status === 401 && sentToken) configuration.onUnauthorized(sentToken);
   throw await readError(response);
 }
 

@@ -2,14 +2,20 @@ import { createContext, use, type ComponentType } from 'react';
 
 import type { LiveSocket } from '@/api/liveConnection';
 
+import type { BrightnessService } from './brightness';
+import type { FileSharingService } from './fileSharing';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
 import type { RoutingService } from './routing';
+import type { TokenStorage } from './tokenStorage';
 
 /** Platform capabilities. Each entry point provides its own implementations. */
 export interface Services {
   MapView: ComponentType<MapViewProps>;
+  brightness: BrightnessService;
+  fileSharing: FileSharingService;
   location: LocationService;
+  tokenStorage: TokenStorage;
   openSocket: (url: string) => LiveSocket;
   routing: RoutingService;
 }

@@ -3,7 +3,7 @@
 export interface SyncedRecord {
   id: string;
   updatedAt: string;
-  deleted: boolean;
+  deleted?: boolean;
 }
 
 export interface PendingChange<Item> {
@@ -49,8 +49,17 @@ export function listRecords<Item extends SyncedRecord>(replica: Replica<Item>): 
 }
 
 /** Queues an edit or a deletion. `record.updatedAt` is the device's time of the edit. */
-export function queueChange<Item>(replica: Replica<Item>, key: string, record: Item): Replica<Item> {
-  const change = { record, notBeforeMs: replica.latestUpdatedAtMs, isStamped: false, errorCode: null };
+export function queueChange<Item>(
+  replica: Replica<Item>,
+  key: string,
+  record: Item,
+): Replica<Item> {
+  const change = {
+    record,
+    notBeforeMs: replica.latestUpdatedAtMs,
+    isStamped: false,
+    errorCode: null,
+  };
   return { ...replica, pending: { ...replica.pending, [key]: change } };
 }
 
@@ -93,6 +102,9 @@ export function dropConfirmedRecords<Item>(replica: Replica<Item>): Replica<Item
  * Adds the guest's edits to an account's queue. They keep their times, so none of them revives a
  * record that the account deleted later.
  */
-export function adoptGuestChanges<Item>(account: Replica<Item>, guest: Replica<Item>): Replica<Item> {
+export function adoptGuestChanges<Item>(
+  account: Replica<Item>,
+  guest: Replica<Item>,
+): Replica<Item> {
   return { ...account, pending: { ...guest.pending, ...account.pending } };
 }

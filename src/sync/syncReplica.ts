@@ -44,10 +44,14 @@ export interface SyncContext<Item> {
 
 /** True when sending the same request again would fail again. */
 export function isRejection(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && !RETRYABLE_STATUSES.includes(error.status);
+  return (
+    error instanceof ApiError && error.status < 500 && !RETRYABLE_STATUSES.includes(error.status)
+  );
 }
 
-async function pullChanges<Item extends SyncedRecord>(context: SyncContext<Item>): Promise<ClockSample> {
+async function pullChanges<Item extends SyncedRecord>(
+  context: SyncContext<Item>,
+): Promise<ClockSample> {
   const sentAtMs = context.getDeviceTimeMs();
   const page = await context.transport.pull(context.getReplica().cursor);
   const receivedAtMs = context.getDeviceTimeMs();
@@ -77,7 +81,10 @@ async function pushBatch<Item extends SyncedRecord>(
   context: SyncContext<Item>,
   changes: PendingChange<Item>[],
 ): Promise<void> {
-  const results = await uploadRecords(context.transport, changes.map(({ record }) => record));
+  const results = await uploadRecords(
+    context.transport,
+    changes.map(({ record }) => record),
+  );
   const serverRecords = results.flatMap(({ item }) => item ?? []);
   let replica = applyServerRecords(context.getReplica(), serverRecords, context.getKey);
   for (const [index, change] of changes.entries()) {
@@ -85,19 +92,26 @@ async function pushBatch<Item extends SyncedRecord>(
     const result = results[index];
     // An edit made during the request has replaced `change` and stays queued.
     if (!result || replica.pending[key] !== change) continue;
-    replica = result.error ? setChangeError(replica, key, result.error.code) : discardChange(replica, key);
+    replica = result.error
+      ? setChangeError(replica, key, result.error.code)
+      : discardChange(replica, key);
   }
   context.setReplica(replica);
 }
 
 /** Rejects when the server is unreachable or the session has ended; the queue is then intact. */
-export async function syncReplica<Item extends SyncedRecord>(context: SyncContext<Item>): Promise<void> {
+export async function syncReplica<Item extends SyncedRecord>(
+  context: SyncContext<Item>,
+): Promise<void> {
   const clockSample = await pullChanges(context);
   context.setReplica(stampChanges(context.getReplica(), clockSample));
   const changes = Object.values(context.getReplica().pending)
     .filter(({ errorCode }) => errorCode === null)
     // Deletions go first, because they make room in a full collection.
-    .sort((first, second) => Number(second.record.deleted) - Number(first.record.deleted));
+    .sort(
+      (first, second) =>
+        Number(second.record.deleted ?? false) - Number(first.record.deleted ?? false),
+    );
   for (let start = 0; start < changes.length; start += UPLOAD_BATCH_SIZE) {
     await pushBatch(context, changes.slice(start, start + UPLOAD_BATCH_SIZE));
   }

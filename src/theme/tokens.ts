@@ -46,6 +46,9 @@ const darkColors: Colors = {
 
 export const palettes: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
+/** Scanners need black on white, whatever the colour scheme. */
+export const barcodeColors = { bar: '#000000', space: '#FFFFFF' };
+
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

@@ -12,3 +12,15 @@ export function containsText(text: string, query: string): boolean {
     .split(/\s+/)
     .every((word) => foldedText.includes(word));
 }
+
+/** The server's limit for names and labels. */
+export const MAX_NAME_LENGTH = 200;
+
+/** Counts Unicode code points, as the server does. `String.length` counts most emoji twice. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function truncateName(name: string): string {
+  return Array.from(name.trim()).slice(0, MAX_NAME_LENGTH).join('');
+}

@@ -2,6 +2,7 @@ import type { Services } from '@/services';
 import type { LocationPermission } from '@/services/location';
 
 import { createSimulatedLocation } from '../../dev/simulatedLocation';
+import { createFakeAccountServices } from './fakeAccountServices';
 import { FakeMapView } from './FakeMapView';
 import { FakeSocket } from './FakeSocket';
 import { createFakeRouting } from './fakeRouting';
@@ -10,6 +11,7 @@ export const TEST_POSITION = { lat: 47.66, lng: 9.17 };
 
 export function createFakeServices(permission: LocationPermission = 'granted') {
   return {
+    ...createFakeAccountServices(),
     MapView: FakeMapView,
     openSocket: jest.fn(() => new FakeSocket()),
     location: createSimulatedLocation(TEST_POSITION, permission),

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useNetworkState } from 'expo-network';
 import { useEffect } from 'react';
 
+import { useAccountSync } from '@/account/useAccountSync';
 import { showToast } from '@/components/ui';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -19,6 +20,7 @@ function useRefetchTriggers(): void {
 
 /** Hosts the hooks that run for as long as the app does. */
 export function AppEffects(): null {
+  useAccountSync();
   useLocationTracking();
   useLiveUpdates();
   useRefetchTriggers();

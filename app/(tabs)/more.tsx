@@ -1,0 +1,34 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountCard } from '@/components/account/AccountCard';
+import { MemberCardRow } from '@/components/memberCard/MemberCardRow';
+import { AboutSection } from '@/components/settings/AboutSection';
+import { ListRow, Screen, Section, Text } from '@/components/ui';
+import { useMemberCard } from '@/store/sessionStore';
+
+export default function MoreScreen(): ReactNode {
+  const { t } = useTranslation(['settings', 'common']);
+  const memberCard = useMemberCard();
+  return (
+    <Screen title={t('common:tabs.more')}>
+      <AccountCard />
+      <Section>
+        {memberCard && <MemberCardRow card={memberCard} />}
+        <ListRow
+          icon={Settings}
+          title={t('title')}
+          subtitle={t('summary')}
+          onPress={() => router.push('/settings')}
+        />
+      </Section>
+      <AboutSection />
+      <Text variant="caption" color="secondary" className="text-center">
+        {t('version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
+}
