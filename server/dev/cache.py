@@ -4,6 +4,7 @@ import fcntl
 import hashlib
 import os
 import shutil
+import sys
 from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -35,6 +36,7 @@ def build_cached_directory(name: str, build: Callable[[Path], None]) -> Path:
     directory = CACHE_DIRECTORY / name
     with acquire_lock(name):
         if not directory.exists():
+            print(f"Building {directory} (once)...", file=sys.stderr)
             staging_directory = CACHE_DIRECTORY / f"{name}.staging"
             shutil.rmtree(staging_directory, ignore_errors=True)
             staging_directory.mkdir()

@@ -26,7 +26,7 @@ class Palette:
 
 PALETTES: dict[ColorScheme, Palette] = {
     "light": Palette(
-        background="#E9EFE2",
+        background="#ECEFE7",
         land={
             "grass": "#E0EBD5",
             "wood": "#CFE3C7",
@@ -38,7 +38,7 @@ PALETTES: dict[ColorScheme, Palette] = {
         building="#DFDCD7",
         building_outline="#D0CCC6",
         border="#9E94AE",
-        ferry="#5E9CC2",
+        ferry="#74AACB",
         path="#B4BBAE",
         roads={
             "minor": ("#FFFFFF", "#CFD1CF"),
@@ -65,7 +65,7 @@ PALETTES: dict[ColorScheme, Palette] = {
         building="#2C333B",
         building_outline="#363F48",
         border="#777090",
-        ferry="#3F7294",
+        ferry="#35627F",
         path="#46534F",
         roads={
             "minor": ("#3B454F", "#1A2025"),

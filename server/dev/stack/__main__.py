@@ -28,7 +28,7 @@ from dev.routing_engine import run_valhalla
 from dev.stack.databases import (
     check_database_server,
     copy_template_database,
-    find_road_network_centre,
+    find_start_position,
     prepare_database,
     run_steps,
 )
@@ -71,7 +71,7 @@ def run_development_stack(settings: StackSettings, resources: ExitStack) -> None
     run_steps(database_url, region.startup_steps)
     details = {"databaseUrl": make_url(database_url).render_as_string(hide_password=True)}
     if not region.is_demo:
-        details["previewPosition"] = find_road_network_centre(database_url)
+        details["previewPosition"] = find_start_position(database_url)
     report_ready(api, settings.api_port, environment, **details)
 
     while True:

@@ -24,13 +24,11 @@ from wayfill.database import build_libpq_url, create_batch_engine
 # Database names are shared by every checkout that uses the same PostgreSQL server.
 TEMPLATE_PREFIX = f"wayfill_template_{hashlib.sha256(bytes(SERVER_DIRECTORY)).hexdigest()[:8]}_"
 
-ROAD_NETWORK_CENTRE_QUERY = """
-    WITH points AS (
-        SELECT ST_StartPoint(geometry) AS point FROM dev.basemap_features WHERE layer = 'road'
-    )
-    SELECT ST_Y(ST_Transform(point, 4326)), ST_X(ST_Transform(point, 4326))
-    FROM points
-    ORDER BY point <-> (SELECT ST_GeometricMedian(ST_Collect(point), 10) FROM points)
+START_POSITION_QUERY = """
+    SELECT ST_Y(point), ST_X(point)
+    FROM dev.basemap_features, ST_Transform(ST_PointOnSurface(geometry), 4326) AS point
+    WHERE layer IN ('place', 'road')
+    ORDER BY population DESC, min_zoom
     LIMIT 1
 """
 
@@ -84,10 +82,10 @@ def prepare_database(database_url: str, region: Region) -> None:
         connection.execute("INSERT INTO dev.regions VALUES (%s, %s)", (region.name, digest))
 
 
-def find_road_network_centre(database_url: str) -> str:
-    """Return "lat,lng" of the point on a road that is nearest to the median of all roads."""
+def find_start_position(database_url: str) -> str:
+    """Return "lat,lng" of the most populous place, or of a major road if there is none."""
     with psycopg.connect(build_libpq_url(database_url)) as connection:
-        row = connection.execute(ROAD_NETWORK_CENTRE_QUERY).fetchone()
+        row = connection.execute(START_POSITION_QUERY).fetchone()
     if row is None:
         raise SetupError("The extract has no roads: set OSM_EXTRACT to another file.")
     return f"{row[0]:.5f},{row[1]:.5f}"
