@@ -38,7 +38,7 @@ class Feed(BaseModel):
 
 
 class FeedSettings(DatabaseSettings):
-    feeds: Annotated[list[Feed], NoDecode] = []
+    feeds: Annotated[list[Feed], NoDecode] = Field(default=[])
 
     @field_validator("feeds", mode="before")
     @classmethod

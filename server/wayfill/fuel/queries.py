@@ -27,7 +27,7 @@ from wayfill.fuel.schemas import FuelSort
 _ORIGIN = func.geography(
     func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double))
 )
-_DISTANCE_M = func.ST_Distance(FuelStation.location, _ORIGIN, false(), type_=Double)
+_DISTANCE_M = FuelStation.location.op("<->", return_type=Double)(_ORIGIN)
 _FRESH_SINCE = bindparam("fresh_since", type_=DateTime(timezone=True))
 
 IS_IN_RADIUS: ColumnElement[bool] = func.ST_DWithin(

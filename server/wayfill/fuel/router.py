@@ -1,6 +1,7 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+import orjson
+from fastapi import APIRouter, Path, Query, Response
 
 from wayfill.dependencies import CurrentTime, DatabaseConnection
 from wayfill.fuel import service
@@ -16,12 +17,13 @@ from wayfill.schemas import ShortText
 router = APIRouter(prefix="/fuel", tags=["fuel"])
 
 
-@router.get("")
+@router.get("", response_model=FuelStationPage)
 async def list_fuel_stations(
     query: Annotated[FuelListQuery, Query()], connection: DatabaseConnection, now: CurrentTime
-) -> FuelStationPage:
+) -> Response:
     """Stations around a position. Equal prices are ordered by distance."""
-    return await service.find_nearby_stations(connection, query, now)
+    page = await service.find_nearby_stations(connection, query, now)
+    return Response(orjson.dumps(page), media_type="application/json")
 
 
 @router.get("/operators")

@@ -16,7 +16,6 @@ from wayfill.fuel.schemas import (
     FuelOperatorQuery,
     FuelSort,
     FuelStationDetail,
-    FuelStationPage,
 )
 from wayfill.opening_hours.service import get_open_status, get_weekly_hours
 from wayfill.pagination import decode_cursor, encode_cursor
@@ -36,7 +35,8 @@ class PriceSortKey(DistanceSortKey):
 
 async def find_nearby_stations(
     connection: AsyncConnection, query: FuelListQuery, now: datetime
-) -> FuelStationPage:
+) -> dict[str, Any]:
+    """Return a `FuelStationPage` as JSON-ready data, which costs far less than its models."""
     if query.sort is FuelSort.PRICE and query.fuel_type is None:
         raise InvalidParameterError("fuelType", "required when sort is price")
     sort_key_class = PriceSortKey if query.sort is FuelSort.PRICE else DistanceSortKey
@@ -57,17 +57,15 @@ async def find_nearby_stations(
     rows = (await connection.execute(statement, parameters)).mappings().all()
     page_rows = rows[: query.limit]
     has_more = len(rows) > query.limit
-    return FuelStationPage.model_validate(
-        {
-            "items": [
-                _describe_station(row, now)
-                | {"distanceM": round(row["distance_m"]), "isCheapest": bool(row["is_cheapest"])}
-                for row in page_rows
-            ],
-            "nextCursor": encode_cursor(sort_key_class(**page_rows[-1])) if has_more else None,
-            "totalCount": rows[0]["total_count"] if rows else 0,
-        }
-    )
+    return {
+        "items": [
+            _describe_station(row, now)
+            | {"distanceM": round(row["distance_m"]), "isCheapest": bool(row["is_cheapest"])}
+            for row in page_rows
+        ],
+        "nextCursor": encode_cursor(sort_key_class(**page_rows[-1])) if has_more else None,
+        "totalCount": rows[0]["total_count"] if rows else 0,
+    }
 
 
 async def load_station(
@@ -99,6 +97,7 @@ def _get_area_parameters(query: FuelListQuery | FuelOperatorQuery) -> dict[str, 
 
 def _describe_station(row: RowMapping, now: datetime) -> dict[str, Any]:
     locality = " ".join(filter(None, (row["postcode"], row["city"])))
+    open_status = get_open_status(row["opening_hours"], row["time_zone"], now)
     return {
         "id": row["id"],
         "name": row["name"],
@@ -109,6 +108,6 @@ def _describe_station(row: RowMapping, now: datetime) -> dict[str, Any]:
         "address": ", ".join(filter(None, (row["street"], locality))) or None,
         "benefitProgramme": row["benefit_programme"],
         "openingHours": row["opening_hours"],
-        "openStatus": get_open_status(row["opening_hours"], row["time_zone"], now),
+        "openStatus": {"state": open_status.state, "nextChangeAt": open_status.next_change_at},
         "prices": sorted(row["prices"] or [], key=lambda price: _FUEL_ORDER[price["fuelType"]]),
     }
