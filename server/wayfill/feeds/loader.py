@@ -23,6 +23,9 @@ def load_items(
 ) -> None:
     """Write a parser's `items`. Memory use is independent of their number."""
     tables = [table for target in feed_format.targets for table in target.tables]
+    # Merges sort in memory, and plan on statistics from a small sample, which is quick to take.
+    context.execute("SET LOCAL work_mem = '64MB'")
+    context.execute("SET LOCAL default_statistics_target = 10")
     for table in tables:
         create_staging_table(context.connection, table)
     _stage_items(context, tables, items)
