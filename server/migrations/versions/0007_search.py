@@ -35,7 +35,6 @@ def upgrade() -> None:
         "search_entries",
         ["keys"],
         postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
     )
     op.create_index("ix_search_entries_shape", "search_entries", ["shape"], postgresql_using="gist")
     op.create_index(

@@ -14,13 +14,7 @@ class SearchEntry(Base):
     __tablename__ = "search_entries"
     __table_args__ = (
         Index("ix_search_entries_source", "source", "target_id"),
-        # Without a pending list, lookups after an import do not depend on a vacuum.
-        Index(
-            "ix_search_entries_keys",
-            "keys",
-            postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
-        ),
+        Index("ix_search_entries_keys", "keys", postgresql_using="gin"),
         Index("ix_search_entries_shape", "shape", postgresql_using="gist"),
         Index(
             "ix_search_entries_town_shape",

@@ -67,6 +67,8 @@ def write_pending_entries(context: ImportContext, index_source: str) -> None:
         """,
         index_source=index_source,
     )
+    # GIN writes in bulk through its pending list. Lookups scan that list, so it is emptied here.
+    context.execute("SELECT gin_clean_pending_list('ix_search_entries_keys')")
     context.execute(
         f"""
         INSERT INTO search_words (word, source)
