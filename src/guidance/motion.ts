@@ -13,10 +13,16 @@ export const MAX_PLAUSIBLE_SPEED_MPS = 75;
 /** Below this speed, receivers report an arbitrary heading. */
 export const STANDSTILL_SPEED_MPS = 0.5;
 const MAX_ACCURATE_RADIUS_M = 50;
+/** Coarser fixes come from cell towers, typically in a tunnel, and count as no fix. */
+const MAX_USABLE_ACCURACY_M = 150;
 const MIN_HEADING_DISPLACEMENT_M = 5;
 
 export function isAccurate(fix: Position): boolean {
   return (fix.accuracyM ?? 0) <= MAX_ACCURATE_RADIUS_M;
+}
+
+export function isUsable(fix: Position): boolean {
+  return (fix.accuracyM ?? 0) <= MAX_USABLE_ACCURACY_M;
 }
 
 export function getElapsedSeconds(from: Position, to: Position): number {

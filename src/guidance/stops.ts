@@ -8,8 +8,10 @@ import { getCurrentLeg, type GuidanceState, isGuiding } from './state';
 const ARRIVAL_RADIUS_M = 30;
 /** A longer gap between two fixes says nothing about the path between them. */
 const MAX_INTERPOLATION_GAP_S = 10;
-/** An on-route pass by a stop with more than this left of its leg is on another carriageway. */
-const MAX_STOP_APPROACH_M = 200;
+/** With more than this left of the leg, the route passes its stop on another carriageway or level. */
+const MAX_APPROACH_M = 500;
+/** A vehicle that is slower than this beside its destination is parking, not passing. */
+const PARKING_SPEED_MPS = 3;
 /** The API accepts 12 waypoints, and the current position is one of them. */
 const MAX_REMAINING_STOPS = 11;
 
@@ -37,12 +39,13 @@ function isLeavingRoundTrip(leg: RouteLeg, progressM: number): boolean {
 function hasReachedStop(state: GuidanceState, previous: Motion | null, current: Motion): boolean {
   const leg = getCurrentLeg(state);
   const remainingM = leg.endM - state.confirmedProgressM;
-  if (leg.stop !== state.remainingStops.at(-1)) {
-    if (remainingM <= 0) return true;
-    if (state.lastMatch === current && remainingM > MAX_STOP_APPROACH_M) return false;
-  }
+  const isDestination = leg.stop === state.remainingStops.at(-1);
+  if (!isDestination && remainingM <= 0) return true;
+  const isParking = isDestination && current.speedMps < PARKING_SPEED_MPS;
+  const isPassing = state.lastMatch === current && remainingM > MAX_APPROACH_M && !isParking;
   return (
     isAccurate(current) &&
+    !isPassing &&
     !isLeavingRoundTrip(leg, state.confirmedProgressM) &&
     [leg.stop, leg.endPoint].some(
       (target) => getPassingDistanceM(target, previous, current) <= ARRIVAL_RADIUS_M,

@@ -3,7 +3,7 @@ import { getDistanceM } from '@/utils/geo';
 
 import { estimateProgress } from './deadReckoning';
 import { matchNearProgress, matchRejoin, OFF_ROUTE_DISTANCE_M } from './matching';
-import { deriveMotion, isAccurate, type Motion, STANDSTILL_SPEED_MPS } from './motion';
+import { deriveMotion, isAccurate, isUsable, type Motion, STANDSTILL_SPEED_MPS } from './motion';
 import { schedulePrompt } from './prompts';
 import { findIndexAtDistance } from './routeLine';
 import { getCurrentLeg, type GuidanceState, IDLE_REROUTE, isGuiding } from './state';
@@ -14,8 +14,6 @@ const OFF_ROUTE_DURATION_MS = 5000;
 const STEP_PASSED_M = 8;
 /** Position noise up to this distance does not move a stationary vehicle forward. */
 const STANDSTILL_DRIFT_M = 25;
-/** Coarser fixes come from cell towers, typically in a tunnel, and count as no fix. */
-const MAX_USABLE_ACCURACY_M = 150;
 
 function matchFix(state: GuidanceState, motion: Motion): number | null {
   const { route, confirmedProgressM, lastMatch } = state;
@@ -93,7 +91,7 @@ export function updateLocation(state: GuidanceState, fix: Position): GuidanceSta
   const previous = state.motion;
   if (!isGuiding(state) || !Number.isFinite(fix.lat + fix.lng + fix.timestamp)) return state;
   if (previous && fix.timestamp <= previous.timestamp) return state;
-  if ((fix.accuracyM ?? 0) > MAX_USABLE_ACCURACY_M) return updateTime(state, fix.timestamp);
+  if (!isUsable(fix)) return updateTime(state, fix.timestamp);
 
   const motion = deriveMotion(previous, fix);
   const progressM = matchFix(state, motion);

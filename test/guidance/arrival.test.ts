@@ -47,6 +47,13 @@ describe('destination', () => {
     expect(drivePath(state, [[0, 0], [0, 200], [100, 200]]).status).toBe('ARRIVED');
   });
 
+  test('following the route past the destination arrives only when the vehicle parks', () => {
+    // prettier-ignore
+    const state = startGuidance([[0, 0], [0, 1000, 'RIGHT'], [20, 1000, 'RIGHT'], [20, 200]]);
+    expect(driveNorthTo(state, 400).status).toBe('ACTIVE');
+    expect(holdPosition(driveNorthTo(state, 200), [0, 200], 1, { speedMps: 0 }).status).toBe('ARRIVED');
+  });
+
   test.each<[string, Vertex[2]]>([
     ['with a stop', 'STOP'],
     ['of one leg', 'RIGHT'],

@@ -1,12 +1,15 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+
+import polyline from '@mapbox/polyline';
 
 import { projectOntoSegment } from '@/guidance/geometry';
 import { buildGuidanceRoute } from '@/guidance/route';
 import { createGuidanceState } from '@/guidance/state';
 import type { Position } from '@/services/location';
-import { getDistanceM, type LatLng } from '@/utils/geo';
+import type { LatLng } from '@/utils/geo';
 
 import { createOption, removeRepeats, replayFixes } from './fixtures';
 
@@ -34,6 +37,26 @@ function readHofDrives(): Drive[] {
   }));
 }
 
+/** The Frankfurt trace, with the route that Valhalla calculates between its ends. */
+function readFrankfurtDrive(): Drive {
+  const gpx = readFileSync(join(dataDirectory!, 'traces/frankfurt-a5.gpx'), 'utf8');
+  const fixes = [...gpx.matchAll(/lat="(.+?)" lon="(.+?)"><time>(.+?)</g)].map(([, lat, lng, time]) =>
+    toFix(Number(lng), Number(lat), time!),
+  );
+  const encodedLine = execFileSync(
+    '.venv/bin/python',
+    [
+      '-m',
+      'tests.support.print_route_line',
+      join(dataDirectory!, 'osm/frankfurter-kreuz-2026.osm.pbf'),
+      JSON.stringify([fixes[0]!, fixes.at(-1)!].map(({ lat, lng }) => ({ lat, lon: lng }))),
+    ],
+    { cwd: join(__dirname, '../../server'), encoding: 'utf8' },
+  );
+  const line = polyline.decode(encodedLine.trim(), 6).map(([lat, lng]) => ({ lat, lng }));
+  return { id: 'frankfurt', line, fixes };
+}
+
 function replayDrive({ line, fixes }: Drive) {
   const stops = [line[0]!, line.at(-1)!].map((point) => ({ ...point, label: '' }));
   return replayFixes(createGuidanceState(buildGuidanceRoute(createOption(line), stops)), fixes);
@@ -59,14 +82,25 @@ function countBaselineReroutes({ line, fixes }: Drive) {
 
 const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
-(dataDirectory ? describe : describe.skip)('Hof drives', () => {
-  test('tracking progress causes no more reroutes than the bare rule', () => {
+(dataDirectory ? describe : describe.skip)('recorded drives', () => {
+  test('the Frankfurt trace arrives without a reroute', () => {
+    const states = replayDrive(readFrankfurtDrive());
+    expect(states).toHaveLength(126);
+    expect(removeRepeats(states.map(({ status }) => status))).toEqual(['ACTIVE', 'ARRIVED']);
+    expect(states.at(-3)?.status).toBe('ACTIVE');
+  });
+
+  test('tracking progress on the Hof drives causes no more reroutes than the bare rule', () => {
     const drives = readHofDrives();
+    expect(sumValues(drives.map(countBaselineReroutes))).toBe(10);
+    expect(sumValues(drives.map(countReroutes))).toBeLessThanOrEqual(10);
+  });
+
+  test('260 of the 263 Hof drives arrive', () => {
+    const drives = readHofDrives();
+    const unfinished = drives.filter((drive) => replayDrive(drive).at(-1)?.status !== 'ARRIVED');
     expect(drives).toHaveLength(263);
-    console.log(drives.map(d=>[d.id,countReroutes(d),countBaselineReroutes(d)]).filter(x=>x[1]||x[2]).join(' | '));
-    console.log(drives.map(d=>{const s=replayDrive(d);const l=s.at(-1)!;const i=s.findIndex(x=>x.status==='ARRIVED');return [d.id,l.status,Math.round(Math.min(...d.fixes.map(f=>getDistanceM(f,d.line.at(-1)!)))),Math.round(l.route.legs[0]!.endM-(s[i<0?s.length-1:i-1]?.progressM??0))]}).filter(x=>x[1]!=='ARRIVED'||+x[3]>300).join(' | '));
-    expect(sumValues(drives.map(countReroutes))).toBeLessThanOrEqual(
-      sumValues(drives.map(countBaselineReroutes)),
-    );
+    // 35 and 102 end 59 m and 32 m short. The last fix of 248 repeats the previous timestamp.
+    expect(unfinished.map(({ id }) => id)).toEqual(['35', '102', '248']);
   });
 });
