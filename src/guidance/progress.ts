@@ -8,6 +8,7 @@ const FOLLOWING_MANEUVER_TIME_S = 12;
 const FOLLOWING_MANEUVER_MIN_DISTANCE_M = 150;
 /** The route's bearing is taken over this distance to each side, which smooths corners. */
 const BEARING_CHORD_M = 10;
+const SIGNAL_TIMEOUT_MS = 15_000;
 
 export interface Remaining {
   distanceM: number;
@@ -62,6 +63,10 @@ export function getFollowingStep(state: GuidanceState): RouteStep | null {
 
 export function isOnRoute({ lastMatch, motion }: GuidanceState): boolean {
   return lastMatch === motion;
+}
+
+export function hasLostSignal({ motion, now }: GuidanceState): boolean {
+  return !motion || now - motion.timestamp > SIGNAL_TIMEOUT_MS;
 }
 
 /** Null when the limit is unknown or the vehicle is off route. */

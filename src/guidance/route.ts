@@ -1,11 +1,15 @@
 import polyline from '@mapbox/polyline';
 
 import type { Schemas } from '@/api/client';
+import type { FavouriteTarget } from '@/store/favouritesStore';
 import { getDistanceM, type LatLng } from '@/utils/geo';
 
 import { buildRouteLine, type RouteLine } from './routeLine';
 
-export type Stop = Schemas['Waypoint'];
+export type Stop = Schemas['Waypoint'] & {
+  /** Identifies a station or other place, so that it can be saved as such on arrival. */
+  target?: Pick<FavouriteTarget, 'targetType' | 'targetId'>;
+};
 export type Maneuver = Schemas['Maneuver'];
 export type RouteOption = Schemas['RouteOption'];
 export type SpeedLimit = Schemas['SpeedLimitSpan']['limitKmh'];

@@ -25,6 +25,7 @@ import {
 import { describeTransition } from './announcements';
 import { PositionFeed } from './PositionFeed';
 import { requestRoute } from './requestRoute';
+import { getStopName } from './stopName';
 
 interface SessionPlan {
   preferences: RoutePreferences;
@@ -59,7 +60,7 @@ export class NavigationController {
 
   /** Starts on the fastest route from the current position through `stops`. */
   navigateTo(stops: readonly Stop[], preferences: RoutePreferences): Promise<void> {
-    const waypoints = stops.map(({ label, lat, lng }) => ({ label, lat, lng }));
+    const waypoints = stops.map(({ label, lat, lng, target }) => ({ label, lat, lng, target }));
     return this.start({ preferences, stops: waypoints, guidance: null });
   }
 
@@ -79,6 +80,7 @@ export class NavigationController {
     this.releaseSession();
     this.services.speech.stop();
     this.plan = null;
+    clearSavedSession();
     useNavigationStore.setState(NO_SESSION);
   }
 
@@ -148,7 +150,7 @@ export class NavigationController {
     try {
       const isPermitted = await this.requestPermission();
       if (signal.aborted || !isPermitted) return failStart('noPermission');
-      const isTracking = await this.feed.start(destination.label);
+      const isTracking = await this.feed.start(getStopName(destination));
       if (signal.aborted || !isTracking) return failStart('noPosition');
       if (plan.guidance) return this.beginGuidance(plan.guidance, preferences, []);
 

@@ -5,6 +5,8 @@ import type { GuidanceState, Prompt } from '@/guidance/state';
 import { getFormatters } from '@/hooks/useFormatters';
 import { i18n } from '@/i18n';
 
+import { getStopName } from './stopName';
+
 export interface Announcement {
   text: string;
   /** The maneuver is imminent, so the text must not wait for an earlier one. */
@@ -46,7 +48,7 @@ export function describeTransition(
   const sentences: string[] = [];
 
   if (completedStop && completedStop !== previous.completedStop) {
-    sentences.push(t('speech.stopReached', { name: completedStop.label }));
+    sentences.push(t('speech.stopReached', { name: getStopName(completedStop) }));
   }
   if (status !== previous.status) {
     if (status === 'REROUTING') sentences.push(t('speech.rerouting'));
