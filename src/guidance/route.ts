@@ -6,10 +6,8 @@ import { getDistanceM, type LatLng } from '@/utils/geo';
 
 import { buildRouteLine, type RouteLine } from './routeLine';
 
-export type Stop = Schemas['Waypoint'] & {
-  /** Identifies a station or other place, so that it can be saved as such on arrival. */
-  target?: Pick<FavouriteTarget, 'targetType' | 'targetId'>;
-};
+/** A station or other place keeps its identity, so that it can be saved as such on arrival. */
+export type Stop = Schemas['Waypoint'] & Partial<Pick<FavouriteTarget, 'targetType' | 'targetId'>>;
 export type Maneuver = Schemas['Maneuver'];
 export type RouteOption = Schemas['RouteOption'];
 export type SpeedLimit = Schemas['SpeedLimitSpan']['limitKmh'];

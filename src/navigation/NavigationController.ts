@@ -60,8 +60,7 @@ export class NavigationController {
 
   /** Starts on the fastest route from the current position through `stops`. */
   navigateTo(stops: readonly Stop[], preferences: RoutePreferences): Promise<void> {
-    const waypoints = stops.map(({ label, lat, lng, target }) => ({ label, lat, lng, target }));
-    return this.start({ preferences, stops: waypoints, guidance: null });
+    return this.start({ preferences, stops, guidance: null });
   }
 
   resume(session: SavedSession): Promise<void> {

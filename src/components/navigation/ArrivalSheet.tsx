@@ -49,9 +49,10 @@ function SightList({ destination }: { destination: Stop }): ReactNode {
 export function ArrivalSheet({ destination }: { destination: Stop }): ReactNode {
   const { t } = useTranslation(['navigation', 'common']);
   const controller = useNavigationController();
-  const { lat, lng } = destination;
+  const { lat, lng, targetType = 'ADDRESS', targetId = `${lat},${lng}` } = destination;
   const favourite: FavouriteTarget = {
-    ...(destination.target ?? { targetType: 'ADDRESS', targetId: `${lat},${lng}` }),
+    targetType,
+    targetId,
     label: getStopName(destination),
     lat,
     lng,
