@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppEffects } from '@/components/app/AppEffects';
 import { AppProviders } from '@/components/app/AppProviders';
 import { useStartup } from '@/components/app/useStartup';
+import { ResumeOffer } from '@/components/navigation/ResumeOffer';
 import { PlaceSheet } from '@/components/places/PlaceSheet';
 
 export { AppErrorBoundary as ErrorBoundary } from '@/components/app/AppErrorBoundary';
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactNode {
       <AppEffects />
       <Stack screenOptions={{ headerShown: false }} />
       <PlaceSheet />
+      <ResumeOffer />
     </AppProviders>
   );
 }

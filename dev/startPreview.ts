@@ -3,17 +3,26 @@ import { registerApp } from '@/registerApp';
 import { httpRouting } from '@/services/httpRouting';
 
 import { previewAccountServices } from './previewAccountServices';
+import { createDriveSimulator, createSimulatedTracking } from './driveSimulator';
 import { getVisibleMap, PreviewMap } from './PreviewMap';
-import { previewOptions } from './previewOptions';
+import { previewOptions, readPreviewOption } from './previewOptions';
+import { previewSpeech, spokenTexts } from './previewSpeech';
 import { createSimulatedLocation } from './simulatedLocation';
 
 const location = createSimulatedLocation(previewOptions.position, previewOptions.permission);
+const driveSimulator = createDriveSimulator(location);
+
+// `?drive=2` drives every route at twice its planned speed.
+const speedFactor = Number(readPreviewOption('drive'));
+if (speedFactor > 0) driveSimulator.startDrive({ speedFactor });
 
 /** Available as `window.wayfill` in the browser console and in end-to-end tests. */
 const previewControls = {
   setPosition: location.setPosition,
   setPermission: location.setPermission,
   getMap: getVisibleMap,
+  ...driveSimulator,
+  spokenTexts,
 };
 Object.assign(window, { wayfill: previewControls });
 
@@ -24,4 +33,7 @@ registerApp({
   openSocket: (url) => new WebSocket(url),
   location,
   routing: httpRouting,
+  keepAwake: { activate: async () => {}, deactivate: async () => {} },
+  speech: previewSpeech,
+  tracking: createSimulatedTracking(location),
 });

@@ -1,5 +1,8 @@
 import { deviceBrightness } from './brightness';
+import { deviceKeepAwake } from './deviceKeepAwake';
 import { deviceLocation } from './deviceLocation';
+import { deviceSpeech } from './deviceSpeech';
+import { deviceTracking } from './deviceTracking';
 import { deviceFileSharing } from './fileSharing';
 import { httpRouting } from './httpRouting';
 import type { Services } from './index';
@@ -14,4 +17,7 @@ export const deviceServices: Services = {
   tokenStorage: deviceTokenStorage,
   openSocket: (url) => new WebSocket(url),
   routing: httpRouting,
+  keepAwake: deviceKeepAwake,
+  speech: deviceSpeech,
+  tracking: deviceTracking,
 };

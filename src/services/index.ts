@@ -4,9 +4,12 @@ import type { LiveSocket } from '@/api/liveConnection';
 
 import type { BrightnessService } from './brightness';
 import type { FileSharingService } from './fileSharing';
+import type { KeepAwakeService } from './keepAwake';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
 import type { RoutingService } from './routing';
+import type { SpeechService } from './speech';
+import type { TrackingService } from './tracking';
 import type { TokenStorage } from './tokenStorage';
 
 /** Platform capabilities. Each entry point provides its own implementations. */
@@ -18,6 +21,9 @@ export interface Services {
   tokenStorage: TokenStorage;
   openSocket: (url: string) => LiveSocket;
   routing: RoutingService;
+  keepAwake: KeepAwakeService;
+  speech: SpeechService;
+  tracking: TrackingService;
 }
 
 const ServicesContext = createContext<Services | null>(null);

@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import type { Feature, FeatureCollection, Point } from 'geojson';
+import type { Feature, FeatureCollection, LineString, Point } from 'geojson';
 
 export interface LatLng {
   lat: number;
@@ -47,6 +47,17 @@ export function createPointFeature(position: LatLng, properties: object = {}): F
   return {
     type: 'Feature',
     geometry: { type: 'Point', coordinates: toCoordinates(position) },
+    properties,
+  };
+}
+
+export function createLineFeature(
+  points: readonly LatLng[],
+  properties: object = {},
+): Feature<LineString> {
+  return {
+    type: 'Feature',
+    geometry: { type: 'LineString', coordinates: points.map(toCoordinates) },
     properties,
   };
 }

@@ -3,6 +3,7 @@ import type { LocationPermission } from '@/services/location';
 
 import { createSimulatedLocation } from '../../dev/simulatedLocation';
 import { createFakeAccountServices } from './fakeAccountServices';
+import { createFakeGuidanceServices } from './fakeGuidanceServices';
 import { FakeMapView } from './FakeMapView';
 import { FakeSocket } from './FakeSocket';
 import { createFakeRouting } from './fakeRouting';
@@ -16,5 +17,6 @@ export function createFakeServices(permission: LocationPermission = 'granted') {
     openSocket: jest.fn(() => new FakeSocket()),
     location: createSimulatedLocation(TEST_POSITION, permission),
     routing: createFakeRouting(),
+    ...createFakeGuidanceServices(),
   } satisfies Services;
 }
