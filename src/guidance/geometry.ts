@@ -34,7 +34,8 @@ export function projectOntoSegment(
   const pointX = subtractAngles(point.lng, start.lng) * ruler.kx;
   const pointY = (point.lat - start.lat) * ruler.ky;
   const squaredLength = segmentX ** 2 + segmentY ** 2;
-  const unclamped = squaredLength === 0 ? 0 : (pointX * segmentX + pointY * segmentY) / squaredLength;
+  const unclamped =
+    squaredLength === 0 ? 0 : (pointX * segmentX + pointY * segmentY) / squaredLength;
   const fraction = Math.min(1, Math.max(0, unclamped));
   const offsetX = pointX - fraction * segmentX;
   const offsetY = pointY - fraction * segmentY;

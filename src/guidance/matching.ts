@@ -1,11 +1,6 @@
 import { getDistanceM } from '@/utils/geo';
 
-import {
-  createRuler,
-  getBearing,
-  projectOntoSegment,
-  subtractAngles,
-} from './geometry';
+import { createRuler, getBearing, projectOntoSegment, subtractAngles } from './geometry';
 import { getElapsedSeconds, MAX_PLAUSIBLE_SPEED_MPS, type Motion } from './motion';
 import { findSegmentIndex, type RouteLine } from './routeLine';
 

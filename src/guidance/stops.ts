@@ -95,5 +95,10 @@ export function addStop(state: GuidanceState, stop: Stop, routeDistanceM = 0): G
 }
 
 function changeStops(state: GuidanceState, remainingStops: readonly Stop[]): GuidanceState {
-  return { ...state, remainingStops, isRouteStale: true, reroute: { ...state.reroute, retryAt: 0 } };
+  return {
+    ...state,
+    remainingStops,
+    isRouteStale: true,
+    reroute: { ...state.reroute, retryAt: 0 },
+  };
 }

@@ -1,6 +1,11 @@
 import type { Schemas } from '@/api/client';
 import { NetworkError } from '@/api/errors';
-import { beginReroute, completeReroute, failReroute, shouldRequestRoute } from '@/guidance/rerouting';
+import {
+  beginReroute,
+  completeReroute,
+  failReroute,
+  shouldRequestRoute,
+} from '@/guidance/rerouting';
 import { buildGuidanceRoute, type RouteOption, type Stop } from '@/guidance/route';
 import { createGuidanceState, type GuidanceState, isGuiding } from '@/guidance/state';
 import { addStop, skipStop } from '@/guidance/stops';
@@ -53,7 +58,10 @@ export class NavigationController {
   }
 
   /** Starts on an option that was calculated for `request`. */
-  startRoute(option: RouteOption, { stops, ...preferences }: Schemas['RouteRequest']): Promise<void> {
+  startRoute(
+    option: RouteOption,
+    { stops, ...preferences }: Schemas['RouteRequest'],
+  ): Promise<void> {
     const guidance = createGuidanceState(buildGuidanceRoute(option, stops));
     return this.start({ preferences, stops: guidance.remainingStops, guidance });
   }

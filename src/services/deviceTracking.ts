@@ -19,12 +19,15 @@ async function stopTracking(): Promise<void> {
 }
 
 // Defined at import, because the system can start the task without rendering the app.
-TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
-  // The system restores the task after the app was killed, when no session exists any more.
-  if (!listener) return stopTracking();
-  // A lost signal is reported as an error; guidance detects it from the missing fixes.
-  if (!error) data.locations.forEach((location) => listener?.(toPosition(location)));
-});
+TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
+  TASK_NAME,
+  async ({ data, error }) => {
+    // The system restores the task after the app was killed, when no session exists any more.
+    if (!listener) return stopTracking();
+    // A lost signal is reported as an error; guidance detects it from the missing fixes.
+    if (!error) data.locations.forEach((location) => listener?.(toPosition(location)));
+  },
+);
 
 /**
  * An Android foreground service, or the iOS location background mode. Both are started from the

@@ -9,7 +9,10 @@ export interface TrackingNotification {
 /** Positions for guidance: about one per second, also while the phone is locked. */
 export interface TrackingService {
   /** Requires the foreground location permission. Rejects when location is switched off. */
-  start(onPosition: (position: Position) => void, notification: TrackingNotification): Promise<void>;
+  start(
+    onPosition: (position: Position) => void,
+    notification: TrackingNotification,
+  ): Promise<void>;
   /** Does nothing when tracking is not running. */
   stop(): Promise<void>;
 }

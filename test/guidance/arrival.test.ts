@@ -21,7 +21,9 @@ describe('destination', () => {
   });
 
   test('a destination 80 m from the road is reached at the end of the route', () => {
-    expect(driveNorthTo(startGuidance(STRAIGHT, { destination: [80, 1000] }), 980).status).toBe('ARRIVED');
+    expect(driveNorthTo(startGuidance(STRAIGHT, { destination: [80, 1000] }), 980).status).toBe(
+      'ARRIVED',
+    );
   });
 
   test('a destination 80 m from the road is reached directly', () => {
@@ -32,12 +34,16 @@ describe('destination', () => {
 
   test('passing at 130 km/h between two fixes arrives', () => {
     const before = driveNorthTo(startGuidance(STRAIGHT), 964);
-    const after = holdPosition({ ...before, now: before.now + 1000 }, [0, 1036], 1, { speedMps: 36 });
+    const after = holdPosition({ ...before, now: before.now + 1000 }, [0, 1036], 1, {
+      speedMps: 36,
+    });
     expect(after.status).toBe('ARRIVED');
   });
 
   test('an outlier beyond the destination does not arrive', () => {
-    expect(holdPosition(driveNorthTo(startGuidance(STRAIGHT), 500), [0, 1500], 1).status).toBe('ACTIVE');
+    expect(holdPosition(driveNorthTo(startGuidance(STRAIGHT), 500), [0, 1500], 1).status).toBe(
+      'ACTIVE',
+    );
   });
 
   test('a shortcut on the final leg arrives', () => {
@@ -51,7 +57,9 @@ describe('destination', () => {
     // prettier-ignore
     const state = startGuidance([[0, 0], [0, 1000, 'RIGHT'], [20, 1000, 'RIGHT'], [20, 200]]);
     expect(driveNorthTo(state, 400).status).toBe('ACTIVE');
-    expect(holdPosition(driveNorthTo(state, 200), [0, 200], 1, { speedMps: 0 }).status).toBe('ARRIVED');
+    expect(holdPosition(driveNorthTo(state, 200), [0, 200], 1, { speedMps: 0 }).status).toBe(
+      'ARRIVED',
+    );
   });
 
   test.each<[string, Vertex[2]]>([

@@ -11,7 +11,11 @@ import type { LatLng } from '@/utils/geo';
 /** Metres east and north of the origin. */
 export type Offset = [x: number, y: number];
 /** A vertex, with the maneuver that happens there. `STOP` ends a leg. */
-export type Vertex = [x: number, y: number, maneuver?: Maneuver['type'] | 'STOP' | Partial<Maneuver>];
+export type Vertex = [
+  x: number,
+  y: number,
+  maneuver?: Maneuver['type'] | 'STOP' | Partial<Maneuver>,
+];
 
 const ORIGIN: [number, number] = [9.17, 47.66];
 const PLANNED_SPEED_MPS = 10;
@@ -122,11 +126,22 @@ export function startGuidance(...route: Parameters<typeof createRoute>) {
 }
 
 export function createFix(offset: Offset, timestamp: number, fields: Partial<Position> = {}) {
-  return { ...toLatLng(offset), accuracyM: 5, speedMps: 10, headingDeg: null, timestamp, ...fields };
+  return {
+    ...toLatLng(offset),
+    accuracyM: 5,
+    speedMps: 10,
+    headingDeg: null,
+    timestamp,
+    ...fields,
+  };
 }
 
 /** One fix per second along `path`, including both of its ends. */
-export function createFixes(path: Offset[], startTimestamp: number, fields: Partial<Position> = {}) {
+export function createFixes(
+  path: Offset[],
+  startTimestamp: number,
+  fields: Partial<Position> = {},
+) {
   const stepM = fields.speedMps ?? 10;
   const fixes: Position[] = [];
   const addFix = (offset: Offset, headingDeg: number) =>

@@ -68,7 +68,9 @@ test('a route that starts elsewhere triggers a reroute', () => {
 
 test('the vehicle is drawn on the line while on route, and where it is while off route', () => {
   expect(getVehiclePose(holdPosition(driveNorth(), [20, 210], 1)).lng).toBe(toLatLng([0, 0]).lng);
-  expect(getVehiclePose(holdPosition(driveNorth(), [90, 210], 1))).toMatchObject(toLatLng([90, 210]));
+  expect(getVehiclePose(holdPosition(driveNorth(), [90, 210], 1))).toMatchObject(
+    toLatLng([90, 210]),
+  );
 });
 
 test('the speed limit applies only on route', () => {

@@ -1,7 +1,14 @@
 import { replaceRoute } from '@/guidance/rerouting';
 import type { GuidanceState } from '@/guidance/state';
 
-import { createRoute, drivePath, recordDrive, removeRepeats, startGuidance, type Vertex } from './fixtures';
+import {
+  createRoute,
+  drivePath,
+  recordDrive,
+  removeRepeats,
+  startGuidance,
+  type Vertex,
+} from './fixtures';
 
 // prettier-ignore
 const ROUTE: Vertex[] = [[0, 0], [0, 5000, 'RIGHT'], [5000, 5000]];

@@ -22,7 +22,14 @@ interface Drive {
 const dataDirectory = process.env.REAL_DATA_DIR;
 
 function toFix(lng: number, lat: number, time: string): Position {
-  return { lat, lng, timestamp: Date.parse(time), accuracyM: null, speedMps: null, headingDeg: null };
+  return {
+    lat,
+    lng,
+    timestamp: Date.parse(time),
+    accuracyM: null,
+    speedMps: null,
+    headingDeg: null,
+  };
 }
 
 function readHofDrives(): Drive[] {
@@ -40,8 +47,8 @@ function readHofDrives(): Drive[] {
 /** The Frankfurt trace, with the route that Valhalla calculates between its ends. */
 function readFrankfurtDrive(): Drive {
   const gpx = readFileSync(join(dataDirectory!, 'traces/frankfurt-a5.gpx'), 'utf8');
-  const fixes = [...gpx.matchAll(/lat="(.+?)" lon="(.+?)"><time>(.+?)</g)].map(([, lat, lng, time]) =>
-    toFix(Number(lng), Number(lat), time!),
+  const fixes = [...gpx.matchAll(/lat="(.+?)" lon="(.+?)"><time>(.+?)</g)].map(
+    ([, lat, lng, time]) => toFix(Number(lng), Number(lat), time!),
   );
   const encodedLine = execFileSync(
     '.venv/bin/python',

@@ -1,6 +1,14 @@
 import { getFollowingStep, getNextStep, getRemaining } from '@/guidance/progress';
 
-import { drivePath, holdPosition, recordDrive, removeRepeats, startGuidance, type Offset, type Vertex } from './fixtures';
+import {
+  drivePath,
+  holdPosition,
+  recordDrive,
+  removeRepeats,
+  startGuidance,
+  type Offset,
+  type Vertex,
+} from './fixtures';
 
 const toPath = (vertices: Vertex[]) => vertices.map(([x, y]): Offset => [x, y]);
 

@@ -26,10 +26,18 @@ function SightList({ destination }: { destination: Stop }): ReactNode {
 
   if (error && !data) {
     const retryAction = { label: t('common:actions.retry'), onPress: () => void refetch() };
-    return <Notice message={`${t('arrival.sightsFailed')} ${getErrorMessage(error)}`} color="secondary" action={retryAction} />;
+    return (
+      <Notice
+        message={`${t('arrival.sightsFailed')} ${getErrorMessage(error)}`}
+        color="secondary"
+        action={retryAction}
+      />
+    );
   }
   if (!data) return <SkeletonList rowCount={1} />;
-  const sights = data.filter(({ distanceM }) => (distanceM ?? 0) >= MIN_SIGHT_DISTANCE_M).slice(0, MAX_SIGHT_COUNT);
+  const sights = data
+    .filter(({ distanceM }) => (distanceM ?? 0) >= MIN_SIGHT_DISTANCE_M)
+    .slice(0, MAX_SIGHT_COUNT);
   if (sights.length === 0) return null;
   return (
     <Section title={t('arrival.sights')}>
@@ -72,7 +80,11 @@ export function ArrivalSheet({ destination }: { destination: Stop }): ReactNode 
           className="grow"
           onPress={() => setFavourite(favourite, !isFavourite)}
         />
-        <Button label={t('common:actions.done')} className="grow" onPress={() => controller.end()} />
+        <Button
+          label={t('common:actions.done')}
+          className="grow"
+          onPress={() => controller.end()}
+        />
       </View>
       <SightList destination={destination} />
     </Sheet>

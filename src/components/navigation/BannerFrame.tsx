@@ -33,7 +33,11 @@ export function MessageBanner({ title, message, icon }: MessageBannerProps): Rea
     <BannerFrame>
       <View accessible role="alert" className="min-h-[100px] flex-row items-center gap-3 px-4 py-3">
         <View aria-hidden className="w-14 items-center">
-          {icon ? <Icon icon={icon} size={44} /> : <ActivityIndicator size="large" color={palettes.dark.text} />}
+          {icon ? (
+            <Icon icon={icon} size={44} />
+          ) : (
+            <ActivityIndicator size="large" color={palettes.dark.text} />
+          )}
         </View>
         <View className="flex-1">
           <Text variant="title2">{title}</Text>

@@ -31,7 +31,8 @@ function ManeuverBanner({ guidance }: { guidance: GuidanceState }): ReactNode {
   const { title, detail } = getManeuverText(guidance, step);
   const { value, unit } = getDistanceQuantity(distanceM);
   const exitNumber = roundabout?.exitNumber ?? signpost?.exitNumber;
-  const showsLanes = lanes.length > 0 && (distanceM <= LANE_MIN_DISTANCE_M || durationS <= LANE_LEAD_TIME_S);
+  const showsLanes =
+    lanes.length > 0 && (distanceM <= LANE_MIN_DISTANCE_M || durationS <= LANE_LEAD_TIME_S);
   const scale = { maxFontSizeMultiplier: MAX_BANNER_FONT_SCALE };
 
   return (
@@ -97,7 +98,13 @@ export function GuidanceBanner({ guidance }: { guidance: GuidanceState }): React
   const isRerouting = useLingeringValue(isOffRoute && !hasFailed, REROUTING_LINGER_MS);
 
   if (hasFailed) {
-    return <MessageBanner icon={RouteOff} title={t('offRoute.title')} message={t('offRoute.message')} />;
+    return (
+      <MessageBanner icon={RouteOff} title={t('offRoute.title')} message={t('offRoute.message')} />
+    );
   }
-  return isRerouting ? <MessageBanner title={t('rerouting')} /> : <ManeuverBanner guidance={guidance} />;
+  return isRerouting ? (
+    <MessageBanner title={t('rerouting')} />
+  ) : (
+    <ManeuverBanner guidance={guidance} />
+  );
 }

@@ -26,15 +26,30 @@ interface FloatingNoticeProps {
   onDismiss?: () => void;
 }
 
-export function FloatingNotice({ icon, color = 'secondary', message, onDismiss }: FloatingNoticeProps): ReactNode {
+export function FloatingNotice({
+  icon,
+  color = 'secondary',
+  message,
+  onDismiss,
+}: FloatingNoticeProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="alert" className="min-h-11 max-w-full flex-row items-center rounded-card bg-card pl-3" style={floatingShadow}>
+    <View
+      role="alert"
+      className="min-h-11 max-w-full flex-row items-center rounded-card bg-card pl-3"
+      style={floatingShadow}
+    >
       <Icon icon={icon} color={color} size={20} />
-      <Text variant="footnote" weight="medium" className={`shrink py-2 pl-2 ${onDismiss ? '' : 'pr-3.5'}`}>
+      <Text
+        variant="footnote"
+        weight="medium"
+        className={`shrink py-2 pl-2 ${onDismiss ? '' : 'pr-3.5'}`}
+      >
         {message}
       </Text>
-      {onDismiss && <IconButton icon={X} label={t('actions.close')} color="secondary" onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton icon={X} label={t('actions.close')} color="secondary" onPress={onDismiss} />
+      )}
     </View>
   );
 }
@@ -59,17 +74,35 @@ export function GuidanceNotices({ guidance }: { guidance: GuidanceState }): Reac
   return (
     <View className="items-center gap-2" pointerEvents="box-none">
       {recentStop && (
-        <FloatingNotice icon={CircleCheck} color="priceLow" message={t('notices.stopReached', { name: getStopName(recentStop) })} />
+        <FloatingNotice
+          icon={CircleCheck}
+          color="priceLow"
+          message={t('notices.stopReached', { name: getStopName(recentStop) })}
+        />
       )}
       {failure && (
-        <FloatingNotice icon={failure === 'offline' ? CloudOff : TriangleAlert} color="priceMid" message={t(`notices.${failure}`)} />
+        <FloatingNotice
+          icon={failure === 'offline' ? CloudOff : TriangleAlert}
+          color="priceMid"
+          message={t(`notices.${failure}`)}
+        />
       )}
-      {guidance.isRouteStale && !failure && <FloatingNotice icon={RefreshCw} message={t('notices.updating')} />}
+      {guidance.isRouteStale && !failure && (
+        <FloatingNotice icon={RefreshCw} message={t('notices.updating')} />
+      )}
       {(guidance.isEstimated || hasLostSignal(guidance)) && (
-        <FloatingNotice icon={SatelliteDish} message={t(guidance.isEstimated ? 'notices.estimated' : 'notices.noSignal')} />
+        <FloatingNotice
+          icon={SatelliteDish}
+          message={t(guidance.isEstimated ? 'notices.estimated' : 'notices.noSignal')}
+        />
       )}
       {routeNotices.length > 0 && (
-        <FloatingNotice icon={TriangleAlert} color="priceMid" message={routeNotices.map((notice) => notice.code).join('\n')} onDismiss={dismissRouteNotices} />
+        <FloatingNotice
+          icon={TriangleAlert}
+          color="priceMid"
+          message={routeNotices.map((notice) => notice.code).join('\n')}
+          onDismiss={dismissRouteNotices}
+        />
       )}
     </View>
   );

@@ -12,7 +12,13 @@ import { LANE_GRID, laneArrows } from './arrowShapes';
 function LaneGlyph({ directions, activeDirection }: Schemas['Lane']): ReactNode {
   const { colors } = useTheme();
   const renderArrow = (direction: Schemas['LaneDirection']) => (
-    <ArrowGlyph key={direction} arrow={laneArrows[direction]} gridSize={LANE_GRID} strokeWidth={4} color={colors.text} />
+    <ArrowGlyph
+      key={direction}
+      arrow={laneArrows[direction]}
+      gridSize={LANE_GRID}
+      strokeWidth={4}
+      color={colors.text}
+    />
   );
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${LANE_GRID} ${LANE_GRID}`}>
@@ -25,7 +31,11 @@ function LaneGlyph({ directions, activeDirection }: Schemas['Lane']): ReactNode 
 }
 
 /** The lanes before a maneuver. Those that lead to it are bright and underlined. */
-export const LaneStrip = memo(function LaneStrip({ lanes }: { lanes: Schemas['Lane'][] }): ReactNode {
+export const LaneStrip = memo(function LaneStrip({
+  lanes,
+}: {
+  lanes: Schemas['Lane'][];
+}): ReactNode {
   const { t } = useTranslation('navigation');
   const activeNumbers = lanes.flatMap((lane, index) => (lane.activeDirection ? [index + 1] : []));
   return (

@@ -12,7 +12,13 @@ import type { Maneuver } from '@/guidance/route';
 import { useTheme } from '@/theme';
 
 import { ArrowGlyph } from './ArrowGlyph';
-import { createRoundaboutArrow, MANEUVER_GRID, maneuverArrows, ROUNDABOUT_GRID, straightArrow } from './arrowShapes';
+import {
+  createRoundaboutArrow,
+  MANEUVER_GRID,
+  maneuverArrows,
+  ROUNDABOUT_GRID,
+  straightArrow,
+} from './arrowShapes';
 
 const MIN_NUMBERED_SIZE = 48;
 
@@ -26,13 +32,21 @@ const maneuverIcons: Partial<Record<Maneuver['type'], LucideIcon>> = {
 };
 
 /** A decorative picture of `maneuver` in the theme's text colour. */
-export const ManeuverArrow = memo(function ManeuverArrow({ maneuver, size }: { maneuver: Maneuver; size: number }): ReactNode {
+export const ManeuverArrow = memo(function ManeuverArrow({
+  maneuver,
+  size,
+}: {
+  maneuver: Maneuver;
+  size: number;
+}): ReactNode {
   const { colors } = useTheme();
   const { type, roundabout } = maneuver;
   const icon = maneuverIcons[type];
   const isRoundabout = type === 'ROUNDABOUT_ENTER' || type === 'ROUNDABOUT_EXIT';
   const gridSize = isRoundabout ? ROUNDABOUT_GRID : MANEUVER_GRID;
-  const arrow = isRoundabout ? createRoundaboutArrow(roundabout) : (maneuverArrows[type] ?? straightArrow);
+  const arrow = isRoundabout
+    ? createRoundaboutArrow(roundabout)
+    : (maneuverArrows[type] ?? straightArrow);
 
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
@@ -40,7 +54,12 @@ export const ManeuverArrow = memo(function ManeuverArrow({ maneuver, size }: { m
         <Icon icon={icon} size={size * 0.85} />
       ) : (
         <Svg width={size} height={size} viewBox={`0 0 ${gridSize} ${gridSize}`}>
-          <ArrowGlyph arrow={arrow} gridSize={gridSize} strokeWidth={isRoundabout ? 5 : 6.5} color={colors.text} />
+          <ArrowGlyph
+            arrow={arrow}
+            gridSize={gridSize}
+            strokeWidth={isRoundabout ? 5 : 6.5}
+            color={colors.text}
+          />
         </Svg>
       )}
       {roundabout && size >= MIN_NUMBERED_SIZE && (

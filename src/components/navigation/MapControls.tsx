@@ -26,7 +26,12 @@ interface MapControlsProps {
   onShowStations: () => void;
 }
 
-export function MapControls({ guidance, cameraMode, onCameraModeChange, onShowStations }: MapControlsProps): ReactNode {
+export function MapControls({
+  guidance,
+  cameraMode,
+  onCameraModeChange,
+  onShowStations,
+}: MapControlsProps): ReactNode {
   const { t } = useTranslation('navigation');
   const controller = useNavigationController();
   const isMuted = useVoiceStore((state) => state.isMuted);

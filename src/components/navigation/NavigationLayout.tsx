@@ -18,7 +18,13 @@ interface NavigationLayoutProps {
 }
 
 /** Banner above and panel below the map in portrait; both in a left column in landscape. */
-export function NavigationLayout({ map, banner, panel, children, onMapPaddingChange }: NavigationLayoutProps): ReactNode {
+export function NavigationLayout({
+  map,
+  banner,
+  panel,
+  children,
+  onMapPaddingChange,
+}: NavigationLayoutProps): ReactNode {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = window.width > window.height;
@@ -39,7 +45,9 @@ export function NavigationLayout({ map, banner, panel, children, onMapPaddingCha
         <View
           className="justify-between gap-2"
           pointerEvents="box-none"
-          style={isLandscape ? { width: Math.min(MAX_COLUMN_WIDTH, window.width * 0.44) } : undefined}
+          style={
+            isLandscape ? { width: Math.min(MAX_COLUMN_WIDTH, window.width * 0.44) } : undefined
+          }
         >
           {banner}
           {isLandscape && panel}

@@ -47,7 +47,12 @@ function FollowedVehicle({ padding }: { padding: MapPadding }): ReactNode {
   );
 }
 
-export function NavigationMap({ guidance, cameraMode, padding, onGestureStart }: NavigationMapProps): ReactNode {
+export function NavigationMap({
+  guidance,
+  cameraMode,
+  padding,
+  onGestureStart,
+}: NavigationMapProps): ReactNode {
   const { height } = useWindowDimensions();
   const { route, progressM } = guidance;
   const mode = guidance.status === 'ARRIVED' ? 'arrived' : cameraMode;

@@ -8,7 +8,11 @@ import { GuidanceView } from './GuidanceView';
 import { StartupView } from './StartupView';
 
 /** Renders the navigation session, and closes when there is none. */
-export function NavigationScreen({ startsWithOverview }: { startsWithOverview: boolean }): ReactNode {
+export function NavigationScreen({
+  startsWithOverview,
+}: {
+  startsWithOverview: boolean;
+}): ReactNode {
   const startup = useNavigationStore((state) => state.startup);
   const guidance = useNavigationStore((state) => state.guidance);
   const hasSession = startup !== null || guidance !== null;

@@ -12,7 +12,9 @@ import { clearSavedSession, isResumable, useSavedSessionStore } from '@/store/sa
 export function ResumeOffer(): ReactNode {
   const { t } = useTranslation('navigation');
   const controller = useNavigationController();
-  const isRunning = useNavigationStore(({ startup, guidance }) => startup !== null || guidance !== null);
+  const isRunning = useNavigationStore(
+    ({ startup, guidance }) => startup !== null || guidance !== null,
+  );
   const session = useSavedSessionStore((state) => (isRunning ? null : state.session));
   const isExpired = session !== null && !isResumable(session);
 

@@ -23,21 +23,33 @@ function SpeedLimitSign({ limit }: { limit: SpeedLimit }): ReactNode {
     <View
       accessible
       role="img"
-      aria-label={isUnlimited ? t('speed.noLimit') : t('speed.limit', { speed: formatSpeed(limit) })}
+      aria-label={
+        isUnlimited ? t('speed.noLimit') : t('speed.limit', { speed: formatSpeed(limit) })
+      }
       className="items-center justify-center"
     >
       <Svg width={SIGN_SIZE} height={SIGN_SIZE} viewBox="0 0 56 56">
         {isUnlimited ? (
           <>
             <Circle cx={28} cy={28} r={26} fill={card} stroke={text} strokeWidth={1.5} />
-            <Path d="M42.5 6.5l-36 36M44.9 8.3 8.3 44.9M47.7 11.1 11.1 47.7M49.5 13.5l-36 36" stroke={text} strokeWidth={1.6} />
+            <Path
+              d="M42.5 6.5l-36 36M44.9 8.3 8.3 44.9M47.7 11.1 11.1 47.7M49.5 13.5l-36 36"
+              stroke={text}
+              strokeWidth={1.6}
+            />
           </>
         ) : (
           <Circle cx={28} cy={28} r={24.5} fill={card} stroke={priceHigh} strokeWidth={6} />
         )}
       </Svg>
       {!isUnlimited && (
-        <Text variant="title3" weight="bold" allowFontScaling={false} className="absolute" style={{ color: text, letterSpacing: -0.8 }}>
+        <Text
+          variant="title3"
+          weight="bold"
+          allowFontScaling={false}
+          className="absolute"
+          style={{ color: text, letterSpacing: -0.8 }}
+        >
           {getSpeedQuantity(limit).value}
         </Text>
       )}
@@ -52,7 +64,8 @@ export function SpeedDisplay({ guidance }: { guidance: GuidanceState }): ReactNo
   const limit = getSpeedLimit(guidance);
   const isKnown = !guidance.isEstimated && !hasLostSignal(guidance);
   const speedKmh = (guidance.motion?.speedMps ?? 0) * 3.6;
-  const isSpeeding = isKnown && typeof limit === 'number' && speedKmh > limit + SPEEDING_TOLERANCE_KMH;
+  const isSpeeding =
+    isKnown && typeof limit === 'number' && speedKmh > limit + SPEEDING_TOLERANCE_KMH;
   const { value, unit } = getSpeedQuantity(speedKmh);
   const label = t(isSpeeding ? 'speed.tooFast' : 'speed.current', { speed: formatSpeed(speedKmh) });
 
@@ -65,10 +78,21 @@ export function SpeedDisplay({ guidance }: { guidance: GuidanceState }): ReactNo
         aria-label={isKnown ? label : t('speed.unknown')}
         className={`h-14 w-14 items-center justify-center rounded-full ${isSpeeding ? 'bg-error' : 'bg-card'}`}
       >
-        <Text variant="title2" tabular allowFontScaling={false} color={isSpeeding ? 'onTint' : 'text'} style={{ lineHeight: 24 }}>
+        <Text
+          variant="title2"
+          tabular
+          allowFontScaling={false}
+          color={isSpeeding ? 'onTint' : 'text'}
+          style={{ lineHeight: 24 }}
+        >
           {isKnown ? value : '–'}
         </Text>
-        <Text variant="caption" allowFontScaling={false} color={isSpeeding ? 'onTint' : 'secondary'} style={{ lineHeight: 14 }}>
+        <Text
+          variant="caption"
+          allowFontScaling={false}
+          color={isSpeeding ? 'onTint' : 'secondary'}
+          style={{ lineHeight: 14 }}
+        >
           {unit}
         </Text>
       </View>

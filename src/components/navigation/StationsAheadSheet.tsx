@@ -21,7 +21,13 @@ function StationFigure({ station }: { station: Station }): ReactNode {
   const { formatAge, formatNumber, formatPumpPrice } = useFormatters();
   if ('maxPowerKw' in station) {
     if (station.maxPowerKw === null) return null;
-    return <Text variant="title3" color="charger" tabular>{`${formatNumber(station.maxPowerKw, 0)} kW`}</Text>;
+    return (
+      <Text
+        variant="title3"
+        color="charger"
+        tabular
+      >{`${formatNumber(station.maxPowerKw, 0)} kW`}</Text>
+    );
   }
   const { price, priceUpdatedAt, isPriceStale } = station;
   if (price === null) return null;
@@ -51,7 +57,7 @@ function StationList({ guidance, stations, onAdded }: StationsAheadProps): React
   const controller = useNavigationController();
 
   function addStation(station: Station): void {
-    controller.addStop({ ...station, label: station.name }, station.distanceAlongM);
+    controller.addStop({ ...station, label: station.name ?? '' }, station.distanceAlongM);
     showToast(t('stations.added', { name: station.name }));
     onAdded();
   }
@@ -92,9 +98,15 @@ interface StationsAheadSheetProps {
 }
 
 /** The next fuel stations on the route, or chargers for an electric vehicle. A tap adds a stop. */
-export function StationsAheadSheet({ visible, guidance, onClose }: StationsAheadSheetProps): ReactNode {
+export function StationsAheadSheet({
+  visible,
+  guidance,
+  onClose,
+}: StationsAheadSheetProps): ReactNode {
   const { t } = useTranslation('navigation');
-  const isElectric = useNavigationStore((state) => state.preferences?.profile.fuelType === 'ELECTRIC');
+  const isElectric = useNavigationStore(
+    (state) => state.preferences?.profile.fuelType === 'ELECTRIC',
+  );
   if (!visible) return null;
 
   const { route, progressM, remainingStops } = guidance;
@@ -105,7 +117,12 @@ export function StationsAheadSheet({ visible, guidance, onClose }: StationsAhead
     .slice(0, MAX_STATION_COUNT);
 
   return (
-    <Sheet visible title={t(isElectric ? 'stations.chargersTitle' : 'stations.fuelTitle')} snapPoints={stations.length > 5 ? ['62%', '100%'] : undefined} onClose={onClose}>
+    <Sheet
+      visible
+      title={t(isElectric ? 'stations.chargersTitle' : 'stations.fuelTitle')}
+      snapPoints={stations.length > 5 ? ['62%', '100%'] : undefined}
+      onClose={onClose}
+    >
       {!canAddStop(guidance) ? (
         <Notice message={t('stations.tooManyStops')} />
       ) : stations.length === 0 ? (

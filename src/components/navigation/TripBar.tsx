@@ -33,7 +33,13 @@ function NextStopRow({ guidance }: { guidance: GuidanceState }): ReactNode {
       <Text variant="footnote" weight="semibold" numberOfLines={1} className="shrink">
         {name}
       </Text>
-      <Text variant="footnote" color="secondary" tabular numberOfLines={1} className="shrink-0 grow">
+      <Text
+        variant="footnote"
+        color="secondary"
+        tabular
+        numberOfLines={1}
+        className="shrink-0 grow"
+      >
         {leg && formatDuration(getRemaining(guidance, leg.endM).durationS)}
       </Text>
       <Button
@@ -48,7 +54,13 @@ function NextStopRow({ guidance }: { guidance: GuidanceState }): ReactNode {
 }
 
 /** Arrival time, remaining time and distance, the next stop, and the button that ends the trip. */
-export function TripBar({ guidance, onEnd }: { guidance: GuidanceState; onEnd: () => void }): ReactNode {
+export function TripBar({
+  guidance,
+  onEnd,
+}: {
+  guidance: GuidanceState;
+  onEnd: () => void;
+}): ReactNode {
   const { t } = useTranslation('navigation');
   const { formatDistance, formatDuration, formatTime } = useFormatters();
   const { distanceM, durationS } = getRemaining(guidance);
@@ -60,12 +72,23 @@ export function TripBar({ guidance, onEnd }: { guidance: GuidanceState; onEnd: (
     <PanelFrame>
       {guidance.remainingStops.length > 1 && <NextStopRow guidance={guidance} />}
       <View className="flex-row items-center gap-3 py-3 pl-5 pr-3">
-        <View accessible role="group" aria-label={t('trip.summary', { arrivalTime, duration, distance })} className="flex-1">
+        <View
+          accessible
+          role="group"
+          aria-label={t('trip.summary', { arrivalTime, duration, distance })}
+          className="flex-1"
+        >
           <Text variant="title1" tabular numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {arrivalTime}
             <Text variant="footnote" color="secondary">{`  ${t('trip.arrival')}`}</Text>
           </Text>
-          <Text color="secondary" weight="medium" tabular numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            color="secondary"
+            weight="medium"
+            tabular
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             <Text color="tint" weight="semibold" maxFontSizeMultiplier={1.3}>
               {duration}
             </Text>

@@ -23,9 +23,21 @@ const slight: ArrowShape = { shaft: 'M16 44V31q0-5 3.5-8.5L28 14', head: [28, 14
 const turn: ArrowShape = { shaft: 'M10 44V26a9 9 0 0 1 9-9h13', head: [32, 17, 90] };
 const sharp: ArrowShape = { shaft: 'M11 44V13a4.5 4.5 0 0 1 7.7-3.2L33 24', head: [33, 24, 135] };
 const uTurn: ArrowShape = { shaft: 'M10 44V19a12 12 0 0 1 24 0v9', head: [34, 28, 180] };
-const exit: ArrowShape = { shaft: 'M13 44v-5q0-5 3.5-8.5L31 16', head: [31, 16, 45], branch: 'M13 44V6' };
-const fork: ArrowShape = { shaft: 'M23 44V33q0-5 3-8.5l8-9.5', head: [34, 15, 40], branch: 'M23 33q0-5-3-8.5L8 10' };
-const merge: ArrowShape = { shaft: 'M12 44c0-11 12-9 12-21v-7', head: [24, 16, 0], branch: 'M36 44c0-11-12-9-12-21' };
+const exit: ArrowShape = {
+  shaft: 'M13 44v-5q0-5 3.5-8.5L31 16',
+  head: [31, 16, 45],
+  branch: 'M13 44V6',
+};
+const fork: ArrowShape = {
+  shaft: 'M23 44V33q0-5 3-8.5l8-9.5',
+  head: [34, 15, 40],
+  branch: 'M23 33q0-5-3-8.5L8 10',
+};
+const merge: ArrowShape = {
+  shaft: 'M12 44c0-11 12-9 12-21v-7',
+  head: [24, 16, 0],
+  branch: 'M36 44c0-11-12-9-12-21',
+};
 
 export const maneuverArrows: Partial<Record<Schemas['ManeuverType'], PlacedArrow>> = {
   SLIGHT_RIGHT: { shape: slight },
@@ -79,7 +91,9 @@ export function createRoundaboutArrow(roundabout: Schemas['Roundabout'] | null):
   // A full circle and an immediate exit both lead back; the exit number tells them apart.
   const isFullCircle = measuredSweepDeg < MIN_SWEEP_DEG && exitNumber > 2;
   const maxSweepDeg = 360 - MIN_SWEEP_DEG;
-  const sweepDeg = isFullCircle ? maxSweepDeg : Math.min(maxSweepDeg, Math.max(MIN_SWEEP_DEG, measuredSweepDeg));
+  const sweepDeg = isFullCircle
+    ? maxSweepDeg
+    : Math.min(maxSweepDeg, Math.max(MIN_SWEEP_DEG, measuredSweepDeg));
 
   const center = ROUNDABOUT_GRID / 2;
   const exitDeg = 180 - sweepDeg;

@@ -34,7 +34,11 @@ export function getFollowPadding(padding: MapPadding, windowHeight: number): Map
   return { ...padding, top: Math.max(padding.top, freeBottom - 2 * clearance) };
 }
 
-export function createFollowCamera(pose: VehiclePose, speedMps: number, padding: MapPadding): MapCamera {
+export function createFollowCamera(
+  pose: VehiclePose,
+  speedMps: number,
+  padding: MapPadding,
+): MapCamera {
   return {
     center: { lat: pose.lat, lng: pose.lng },
     bearing: pose.bearingDeg,
@@ -47,7 +51,11 @@ export function createFollowCamera(pose: VehiclePose, speedMps: number, padding:
 }
 
 /** Frames the route from `fromM` to its end. */
-export function createOverviewCamera({ line }: GuidanceRoute, fromM: number, padding: MapPadding): MapCamera {
+export function createOverviewCamera(
+  { line }: GuidanceRoute,
+  fromM: number,
+  padding: MapPadding,
+): MapCamera {
   return {
     bounds: getBounds(sliceLine(line, fromM, getLineLength(line))),
     padding: {

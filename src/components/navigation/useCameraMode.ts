@@ -6,7 +6,9 @@ const INTRO_DURATION_MS = 3500;
 export type CameraMode = 'follow' | 'overview' | 'free';
 
 /** With `startsWithOverview`, the whole route is shown briefly before the camera follows. */
-export function useCameraMode(startsWithOverview: boolean): [CameraMode, (mode: CameraMode) => void] {
+export function useCameraMode(
+  startsWithOverview: boolean,
+): [CameraMode, (mode: CameraMode) => void] {
   const [mode, setMode] = useState<CameraMode | 'intro'>(startsWithOverview ? 'intro' : 'follow');
   useEffect(() => {
     if (mode !== 'intro') return;

@@ -67,7 +67,10 @@ export function useMarkerOverlays(guidance: GuidanceState, showsVehicle: boolean
     () =>
       createFeatureCollection(
         remainingStops.map((stop, index) =>
-          createPointFeature(stop, index < remainingStops.length - 1 ? { number: `${index + 1}` } : {}),
+          createPointFeature(
+            stop,
+            index < remainingStops.length - 1 ? { number: `${index + 1}` } : {},
+          ),
         ),
       ),
     [remainingStops],

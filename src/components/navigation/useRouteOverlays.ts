@@ -22,7 +22,12 @@ function scaleWidth(width: number): LineWidth {
   return ['interpolate', ['linear'], ['zoom'], 10, width * 0.45, 17, width];
 }
 
-function createLineLayer(id: string, color: string, width: number, cap: 'butt' | 'round' = 'round'): Omit<LineLayerSpecification, 'source'> {
+function createLineLayer(
+  id: string,
+  color: string,
+  width: number,
+  cap: 'butt' | 'round' = 'round',
+): Omit<LineLayerSpecification, 'source'> {
   return {
     id: `navigation-${id}`,
     type: 'line',
@@ -42,17 +47,24 @@ function createSections({ line }: GuidanceRoute): MapOverlay['data'] {
   const sectionCount = Math.ceil(getLineLength(line) / SECTION_LENGTH_M);
   return createFeatureCollection(
     Array.from({ length: sectionCount }, (_, index) =>
-      createLineFeature(sliceLine(line, index * SECTION_LENGTH_M, (index + 1) * SECTION_LENGTH_M), { index }),
+      createLineFeature(sliceLine(line, index * SECTION_LENGTH_M, (index + 1) * SECTION_LENGTH_M), {
+        index,
+      }),
     ),
   );
 }
 
-function createTurnArrow({ line }: GuidanceRoute, { distanceM, stop }: RouteStep): MapOverlay['data'] {
+function createTurnArrow(
+  { line }: GuidanceRoute,
+  { distanceM, stop }: RouteStep,
+): MapOverlay['data'] {
   if (stop) return createFeatureCollection([]);
   const tipM = distanceM + ARROW_REACH_M;
   return createFeatureCollection([
     createLineFeature(sliceLine(line, distanceM - ARROW_REACH_M, tipM)),
-    createPointFeature(getPointAt(line, tipM), { bearing: getBearingBetween(line, tipM - 5, tipM) }),
+    createPointFeature(getPointAt(line, tipM), {
+      bearing: getBearingBetween(line, tipM - 5, tipM),
+    }),
   ]);
 }
 
@@ -97,14 +109,16 @@ export function useRouteOverlays(guidance: GuidanceState): MapOverlay[] {
         filter: ['<=', ['get', 'index'], sectionIndex],
         paint: { ...drivenLayer.paint, 'line-opacity': 0.45 },
       },
-      ...createAheadLayers('ahead', colors).map(
-        (layer): OverlayLayer => ({ ...layer, filter: ['>', ['get', 'index'], sectionIndex] }),
-      ),
+      ...createAheadLayers('ahead', colors).map((layer): OverlayLayer => ({
+        ...layer,
+        filter: ['>', ['get', 'index'], sectionIndex],
+      })),
     ];
   }, [colors, sectionIndex]);
 
   const currentSection = useMemo(
-    () => createLineFeature(sliceLine(route.line, progressM, (sectionIndex + 1) * SECTION_LENGTH_M)),
+    () =>
+      createLineFeature(sliceLine(route.line, progressM, (sectionIndex + 1) * SECTION_LENGTH_M)),
     [route, progressM, sectionIndex],
   );
   const currentLayers = useMemo(() => createAheadLayers('current', colors), [colors]);
