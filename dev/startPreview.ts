@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { configureApi } from '@/api/client';
 import { registerApp } from '@/registerApp';
 import { httpRouting } from '@/services/httpRouting';

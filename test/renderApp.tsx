@@ -1,4 +1,4 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { ServicesProvider } from '@/services';
 
@@ -8,6 +8,17 @@ import { createFakeServices } from './fakes/fakeServices';
 /** Lets pending promises and timers of up to `durationMs` run. `renderApp` fakes the timers. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** React applies updates when an `act` ends, so each link of a chain of requests needs its own. */
+async function settle() {
+  for (let round = 0; round < 5; round++) await advanceTime(10);
+}
+
+/** Presses the element with `role` and the accessible `name`, and lets the app react. */
+export async function press(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
 }
 
 /** Renders the real routes at `url` with fake services and a fake API. */
@@ -23,8 +34,7 @@ export async function renderApp({
     initialUrl: url,
     wrapper: ({ children }) => <ServicesProvider value={services}>{children}</ServicesProvider>,
   });
-  await advanceTime();
-  await advanceTime(50);
+  await settle();
   return { app, api, services };
 }
 

@@ -10,7 +10,11 @@ export interface ClockSample {
 }
 
 /** The smallest correction to the device's clock that is consistent with `sample`. */
-export function estimateClockOffsetMs({ sentAtMs, serverTimeMs, receivedAtMs }: ClockSample): number {
+export function estimateClockOffsetMs({
+  sentAtMs,
+  serverTimeMs,
+  receivedAtMs,
+}: ClockSample): number {
   return Math.min(Math.max(0, serverTimeMs - receivedAtMs), serverTimeMs - sentAtMs);
 }
 
@@ -24,7 +28,10 @@ export function stampChanges<Item extends SyncedRecord>(
   let { latestUpdatedAtMs } = replica;
   for (const [key, change] of Object.entries(pending)) {
     if (change.isStamped) continue;
-    const editedAtMs = Math.min(Date.parse(change.record.updatedAt) + offsetMs, sample.serverTimeMs);
+    const editedAtMs = Math.min(
+      Date.parse(change.record.updatedAt) + offsetMs,
+      sample.serverTimeMs,
+    );
     const updatedAtMs = Math.max(editedAtMs, change.notBeforeMs + 1);
     const record = { ...change.record, updatedAt: new Date(updatedAtMs).toISOString() };
     pending[key] = { ...change, record, isStamped: true };

@@ -122,11 +122,10 @@ export function createFormatters(locale: string, units: UnitSystem, t: TFunction
       return t('age.days', { count: Math.floor(minutes / (24 * 60)) });
     },
 
-    formatTime: (date) =>
-      getDateFormat({ hour: 'numeric', minute: '2-digit' }).format(new Date(date)),
+    formatTime: (date) => getDateFormat({ timeStyle: 'short' }).format(new Date(date)),
 
     formatClockTime: (time) =>
-      getDateFormat({ hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
+      getDateFormat({ timeStyle: 'short', timeZone: 'UTC' }).format(
         new Date(`2000-01-01T${time}:00Z`),
       ),
 

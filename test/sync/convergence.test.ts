@@ -7,10 +7,23 @@ import { Device, failWithNetworkError, ModelServer, YEAR_MS } from './simulation
 const edit = fc.record({ id: fc.constantFrom('a', 'b', 'c', 'd'), isDeletion: fc.boolean() });
 const step = fc.record({
   deviceIndex: fc.nat(2),
-  action: fc.constantFrom('edit', 'edit', 'sync', 'outage', 'lostRequest', 'lostResponse', 'delayedRequest', 'editDuringUpload', 'restart'),
+  action: fc.constantFrom(
+    'edit',
+    'edit',
+    'sync',
+    'outage',
+    'lostRequest',
+    'lostResponse',
+    'delayedRequest',
+    'editDuringUpload',
+    'restart',
+  ),
   edit,
 });
-const clockSkewMs = fc.oneof(fc.constantFrom(0, YEAR_MS, -YEAR_MS), fc.integer({ min: -60_000, max: 60_000 }));
+const clockSkewMs = fc.oneof(
+  fc.constantFrom(0, YEAR_MS, -YEAR_MS),
+  fc.integer({ min: -60_000, max: 60_000 }),
+);
 
 function ignoreNetworkError(error) {
   if (!(error instanceof NetworkError)) throw error;

@@ -11,8 +11,21 @@ import { ErrorState, Notice, OfflineBadge, Skeleton, SkeletonGroup } from '@/com
 import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import type { FavouriteTarget } from '@/store/favouritesStore';
 
+import { FavouriteButton } from './FavouriteButton';
 import { PlaceOverview } from './PlaceOverview';
 import type { PlaceCategory } from './types';
+
+interface CategoryPlaceProps {
+  category: PlaceCategory;
+  place: FavouriteTarget;
+}
+
+/** A star that saves the place with its address, which a pin does not carry. */
+export function CategoryFavouriteButton({ category, place }: CategoryPlaceProps): ReactNode {
+  const detail = usePlaceDetail(category, place.targetId).data;
+  const address = detail ? category.getAddress(detail) : place.address;
+  return <FavouriteButton target={{ ...place, address }} />;
+}
 
 function DetailsSkeleton(): ReactNode {
   return (
@@ -28,13 +41,7 @@ function DetailsSkeleton(): ReactNode {
 }
 
 /** Loads a place's details. Until they arrive, it shows what a cached list knows of the place. */
-export function CategorySheetContent({
-  category,
-  place,
-}: {
-  category: PlaceCategory;
-  place: FavouriteTarget;
-}): ReactNode {
+export function CategorySheetContent({ category, place }: CategoryPlaceProps): ReactNode {
   const { t } = useTranslation('map');
   const queryClient = useQueryClient();
   const query = usePlaceDetail(category, place.targetId);
@@ -70,7 +77,7 @@ export function CategorySheetContent({
 
   return (
     <>
-      <PlaceOverview place={place} address={known ? category.getAddress(known) : null} />
+      <PlaceOverview place={place} address={known ? category.getAddress(known) : place.address} />
       {renderContent()}
     </>
   );

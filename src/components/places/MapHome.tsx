@@ -21,6 +21,7 @@ import { PLACE_SHEET_HEIGHT_RATIO } from './PlaceSheet';
 import { useCategoryFilters } from './useCategoryFilters';
 import { AREA_ZOOM, useHomeCamera } from './useHomeCamera';
 import { usePlacesMap } from './usePlacesMap';
+import { useRevealedPlace } from './useRevealedPlace';
 
 export function MapHome(): ReactNode {
   const { t } = useTranslation('map');
@@ -42,6 +43,8 @@ export function MapHome(): ReactNode {
 
   // The sheet is not modal here, so it would otherwise stay open over the next screen.
   useFocusEffect(useCallback(() => closePlace, []));
+
+  useRevealedPlace(viewport, sheetPadding, moveCamera);
 
   async function locate(): Promise<void> {
     if (!useLocationStore.getState().position) await requestLocation();

@@ -14,6 +14,7 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
+import { containsText } from '@/utils/text';
 
 const MAX_VISIBLE_OPERATORS = 60;
 /** The API's limit for a set-valued filter. */
@@ -32,14 +33,6 @@ interface OperatorPickerProps {
   onChange: (selected: Operator[]) => void;
 }
 
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-}
-
 /** A row of the filter sheet that opens a searchable list of operators. */
 export function OperatorPicker({ operators, selected, onChange }: OperatorPickerProps): ReactNode {
   const { t } = useTranslation(['map', 'common']);
@@ -55,7 +48,7 @@ export function OperatorPicker({ operators, selected, onChange }: OperatorPicker
     ...new Map(
       [...(pinned ?? []), ...(operators.data ?? [])].map(({ key, name }) => [key, { key, name }]),
     ).values(),
-  ].filter(({ name }) => normalizeName(name).includes(normalizeName(searchText)));
+  ].filter(({ name }) => containsText(name, searchText));
   const isSelected = ({ key }: Operator) => selected.some((operator) => operator.key === key);
 
   function toggleOperator(operator: Operator): void {

@@ -17,7 +17,7 @@ export function PlaceOverview({
   address,
 }: {
   place: FavouriteTarget;
-  address: string | null;
+  address?: string | null;
 }): ReactNode {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormatters();

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui';
 import { closePlace, usePlaceStore } from '@/store/placeStore';
 
 import { findCategory } from './categories';
-import { CategorySheetContent } from './CategorySheetContent';
+import { CategoryFavouriteButton, CategorySheetContent } from './CategorySheetContent';
 import { FavouriteButton } from './FavouriteButton';
 import { PlaceOverview } from './PlaceOverview';
 
@@ -24,7 +24,13 @@ export function PlaceSheet(): ReactNode {
       visible
       onClose={closePlace}
       title={place.label}
-      headerRight={<FavouriteButton target={place} />}
+      headerRight={
+        category ? (
+          <CategoryFavouriteButton category={category} place={place} />
+        ) : (
+          <FavouriteButton target={place} />
+        )
+      }
       snapPoints={category && SNAP_POINTS}
       modal={!isOnMapHome}
     >
@@ -35,7 +41,7 @@ export function PlaceSheet(): ReactNode {
           place={place}
         />
       ) : (
-        <PlaceOverview place={place} address={null} />
+        <PlaceOverview place={place} address={place.address} />
       )}
     </Sheet>
   );

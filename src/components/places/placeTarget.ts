@@ -12,6 +12,7 @@ export function createPlaceTarget(
     targetType: category.targetType,
     targetId: place.id,
     label: category.getPlaceName(place),
+    address: 'distanceM' in place ? category.getAddress(place) : null,
     lat: place.lat,
     lng: place.lng,
   };

@@ -2,9 +2,8 @@ import { useState } from 'react';
 
 import type { MapCamera, MapPadding } from '@/services/mapView';
 import { usePlaceStore } from '@/store/placeStore';
-import type { LatLng } from '@/utils/geo';
 
-import { useHomeCenter } from './useHomeCenter';
+import { useHomeCenter, type HomeCenter } from './useHomeCenter';
 
 const EUROPE_CAMERA: MapCamera = { center: { lat: 48, lng: 10 }, zoom: 3 };
 export const AREA_ZOOM = 12;
@@ -17,15 +16,16 @@ interface HomeCamera {
   handleGestureStart: () => void;
 }
 
-function createAreaCamera(center: LatLng | null): MapCamera {
-  return center ? { center, zoom: AREA_ZOOM, durationMs: 0 } : EUROPE_CAMERA;
+function createHomeCamera(home: HomeCenter): MapCamera {
+  if (home.source === 'coverage') return { bounds: home.bounds, durationMs: 0 };
+  return home.center ? { center: home.center, zoom: AREA_ZOOM, durationMs: 0 } : EUROPE_CAMERA;
 }
 
 /** Map Home's camera: it starts at the home centre and moves to places from `showPlaceOnMap`. */
 export function useHomeCamera(sheetPadding: MapPadding): HomeCamera {
   const home = useHomeCenter();
   const focusedPlace = usePlaceStore((state) => state.focusedPlace);
-  const [camera, setCamera] = useState(() => createAreaCamera(home.center));
+  const [camera, setCamera] = useState(() => createHomeCamera(home));
   const [isUserControlled, setIsUserControlled] = useState(false);
   const [appliedSource, setAppliedSource] = useState(home.source);
   const [appliedPlace, setAppliedPlace] = useState<typeof focusedPlace>(null);
@@ -37,7 +37,7 @@ export function useHomeCamera(sheetPadding: MapPadding): HomeCamera {
 
   if (home.source !== appliedSource) {
     setAppliedSource(home.source);
-    if (home.center && !isUserControlled) setCamera(createAreaCamera(home.center));
+    if (home.center && !isUserControlled) setCamera(createHomeCamera(home));
   }
   if (focusedPlace && focusedPlace !== appliedPlace) {
     setAppliedPlace(focusedPlace);

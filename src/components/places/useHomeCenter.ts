@@ -2,10 +2,11 @@ import { useCoverage } from '@/api/coverage';
 import { useCoarsePosition } from '@/hooks/useLocation';
 import { useLocationStore } from '@/store/locationStore';
 import { useRecentsStore } from '@/store/recentsStore';
-import type { LatLng } from '@/utils/geo';
+import type { Bounds, LatLng } from '@/utils/geo';
 
 export type HomeCenter =
-  | { source: 'position' | 'coverage'; center: LatLng }
+  | { source: 'position'; center: LatLng }
+  | { source: 'coverage'; center: LatLng; bounds: Bounds }
   | { source: 'search'; center: LatLng; label: string }
   | { source: 'pending' | 'none'; center: null };
 
@@ -19,6 +20,9 @@ export function useHomeCenter(): HomeCenter {
   if (position) return { source: 'position', center: position };
   if (isLocating) return { source: 'pending', center: null };
   if (lastSearched) return { source: 'search', center: lastSearched, label: lastSearched.label };
-  if (coverage.data?.center) return { source: 'coverage', center: coverage.data.center };
+  if (coverage.data?.center && coverage.data.bounds) {
+    const { west, south, east, north } = coverage.data.bounds;
+    return { source: 'coverage', center: coverage.data.center, bounds: [west, south, east, north] };
+  }
   return { source: coverage.isPending ? 'pending' : 'none', center: null };
 }

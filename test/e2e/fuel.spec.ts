@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support';
+
+const POSITION = { lat: 47.6633, lng: 9.1753 };
+
+/** The displayed prices from top to bottom; a recycling list keeps its rows in any DOM order. */
+async function readPrices(page: Page) {
+  const rows = await page.getByTestId('place-row').evaluateAll((elements) =>
+    elements.map((row) => ({
+      top: row.getBoundingClientRect().top,
+      label: row.querySelector('[data-testid=price]')?.getAttribute('aria-label'),
+    })),
+  );
+  return rows
+    .sort((first, second) => first.top - second.top)
+    .map(({ label }) => Number(label?.match(/\d\.\d{3}/)?.[0]));
+}
+
+test('acceptance check 1: the fuel list sorts by E10 price', async ({ app, request }) => {
+  const { page } = app;
+  await app.open('/', { position: POSITION });
+  await page.getByRole('tab', { name: 'Nearby' }).click();
+  await expect(page.getByRole('button', { name: 'Fuel type: Super E10' })).toBeVisible();
+  await page.getByRole('button', { name: /^Sort by/ }).click();
+  await page.getByRole('radio', { name: 'Price' }).click();
+
+  const response = await request.get('/fuel', {
+    params: { ...POSITION, radiusKm: 10, limit: 200 },
+  });
+  const stations = (await response.json()).items;
+  const expectedPrices = stations
+    .flatMap(({ prices }) => prices.filter(({ fuelType }) => fuelType === 'E10'))
+    .map(({ pricePerUnit }) => pricePerUnit)
+    .sort((first, second) => first - second);
+  expect(expectedPrices.length, 'some stations lack E10').toBeLessThan(stations.length);
+
+  // A tall window renders every row.
+  await page.setViewportSize({ width: 390, height: 4000 });
+  await expect.poll(() => readPrices(page)).toEqual(expectedPrices);
+});
+
+test('a pin opens the station with its prices', async ({ app, request }) => {
+  await app.open('/', { position: POSITION });
+  const response = await request.get('/fuel', {
+    params: { ...POSITION, radiusKm: 2, fuelType: 'E10', sort: 'price' },
+  });
+  const [station] = (await response.json()).items;
+  await expect
+    .poll(() => app.listMapFeatures('place-pins'))
+    .toContainEqual(expect.objectContaining({ id: station.id }));
+
+  await app.pressMap(station);
+
+  const sheet = app.page.getByRole('dialog', { name: station.name });
+  await expect(sheet).toContainText(station.address);
+  await expect(sheet.getByTestId('price')).toHaveCount(station.prices.length);
+});
+
+test('filters and the cached list survive an offline start at another position', async ({
+  app,
+}) => {
+  const { page } = app;
+  await app.open('/nearby', { position: POSITION });
+  await page.getByRole('button', { name: 'Fuel type: Super E10' }).click();
+  await page.getByRole('radio', { name: 'Diesel' }).click();
+  // The cache is written with a delay; this matches the key of the diesel list.
+  await page.waitForFunction(() =>
+    localStorage.getItem('query-cache')?.includes('"DIESEL"},"radiusKm"'),
+  );
+
+  await app.goOffline();
+  await app.open('/nearby', { position: { lat: POSITION.lat + 0.005, lng: POSITION.lng } });
+
+  await expect(page.getByRole('button', { name: 'Fuel type: Diesel' })).toBeVisible();
+  await expect(page.getByText(/^Offline · updated/)).toBeVisible();
+  await expect(page.getByTestId('place-row').first()).toBeVisible();
+});

@@ -1,0 +1,47 @@
+import { MAX_CACHE_LENGTH, serializeBoundedCache } from '@/api/cacheSerializer';
+
+function serialize(states) {
+  const queries = states.map((state, index) => ({ queryKey: [index], state }));
+  return serializeBoundedCache({
+    timestamp: 0,
+    buster: '',
+    clientState: { mutations: [], queries },
+  });
+}
+
+const parseQueries = (text) => JSON.parse(text).clientState.queries;
+
+test('the newest queries are kept when the cache exceeds its limit', () => {
+  const data = 'x'.repeat(MAX_CACHE_LENGTH * 0.4);
+
+  const text = serialize([1, 3, 2].map((dataUpdatedAt) => ({ data, dataUpdatedAt })));
+
+  expect(parseQueries(text).map(({ state }) => state.dataUpdatedAt)).toEqual([3, 2]);
+});
+
+test('one oversized query does not displace the others', () => {
+  const text = serialize([
+    { data: 'x'.repeat(MAX_CACHE_LENGTH), dataUpdatedAt: 2 },
+    { data: 'small', dataUpdatedAt: 1 },
+  ]);
+
+  expect(parseQueries(text).map(({ state }) => state.data)).toEqual(['small']);
+});
+
+test("a full cache of 3-byte characters stays below Android's 2 MB row limit", () => {
+  const states = Array.from({ length: 500 }, () => ({ data: '€'.repeat(5000), dataUpdatedAt: 1 }));
+
+  expect(Buffer.byteLength(serialize(states))).toBeLessThan(1_600_000);
+});
+
+test('data survives a failed refetch, without the error', () => {
+  const text = serialize([
+    { data: 'cached', dataUpdatedAt: 1, status: 'error', error: new Error() },
+  ]);
+
+  expect(parseQueries(text)[0].state).toMatchObject({
+    data: 'cached',
+    status: 'success',
+    error: null,
+  });
+});
