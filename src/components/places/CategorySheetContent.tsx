@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ApiError } from '@/api/errors';
+import { isNotFoundError } from '@/api/errors';
 import { findCachedItem } from '@/api/placeCache';
 import { usePlaceDetail } from '@/api/places';
 import { ErrorState, Notice, OfflineBadge, Skeleton, SkeletonGroup } from '@/components/ui';
@@ -53,7 +53,7 @@ export function CategorySheetContent({ category, place }: CategoryPlaceProps): R
   const known = detail ?? cachedItem?.data;
 
   function renderContent(): ReactNode {
-    if (query.error instanceof ApiError && query.error.status === 404) {
+    if (isNotFoundError(query.error)) {
       return <Notice icon={CircleOff} color="error" message={t('sheet.removed')} />;
     }
     const content = detail ? (
