@@ -59,10 +59,10 @@ def run_process(
         try:
             yield process
         finally:
-            _signal_group(process, signal.SIGTERM)
+            process.terminate()
             with suppress(subprocess.TimeoutExpired):
                 process.wait(SHUTDOWN_TIMEOUT_S)
-            _signal_group(process, signal.SIGKILL)
+            _kill_group(process)
 
 
 def wait_for_port(name: str, process: Process, port: int) -> None:
@@ -76,7 +76,7 @@ def wait_for_port(name: str, process: Process, port: int) -> None:
         time.sleep(0.02)
 
 
-def _signal_group(process: Process, signal_number: signal.Signals) -> None:
+def _kill_group(process: Process) -> None:
     # macOS reports a group that holds only zombies as PermissionError.
     with suppress(ProcessLookupError, PermissionError):
-        os.killpg(process.pid, signal_number)
+        os.killpg(process.pid, signal.SIGKILL)

@@ -146,7 +146,8 @@ export class App {
     const isSettled = async () =>
       (await this.page.evaluate(() => {
         const map = globalThis.wayfill?.getMap();
-        return !map || (map.loaded() && !map.isMoving());
+        const hasRendered = document.body.innerText.trim() !== '';
+        return hasRendered && (!map || (map.isStyleLoaded() && map.loaded() && !map.isMoving()));
       })) &&
       (isLoading || this.pendingRequests.size === 0);
     // Debounced requests and label fades start after a pause, so the state must hold three times.
