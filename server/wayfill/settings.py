@@ -24,7 +24,6 @@ class ApiSettings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     cors_origins: list[str] = []
     database_pool_size: int = Field(default=10, ge=1)
-    is_demo_data: bool = False
 
     google_maps_api_key: SecretStr | None = None
     google_logo_path: FilePath | None = None
