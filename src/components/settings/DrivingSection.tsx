@@ -1,9 +1,12 @@
 import Fuel from 'lucide-react-native/icons/fuel';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FUEL_TYPES } from '@/api/fuel';
-import { Section } from '@/components/ui';
+import { Section, SwitchRow } from '@/components/ui';
+import { useNavigationController } from '@/navigation/useNavigationController';
+import { useVoiceStore } from '@/store/navigationStore';
 import { updateSettings, useSettingsStore } from '@/store/settingsStore';
 
 import { PickerRow } from './PickerRow';
@@ -11,6 +14,8 @@ import { PickerRow } from './PickerRow';
 export function DrivingSection(): ReactNode {
   const { t } = useTranslation(['settings', 'fuel']);
   const fuelType = useSettingsStore((settings) => settings.fuelType);
+  const isMuted = useVoiceStore((voice) => voice.isMuted);
+  const navigation = useNavigationController();
   return (
     <Section title={t('sections.driving')}>
       <PickerRow
@@ -19,6 +24,12 @@ export function DrivingSection(): ReactNode {
         options={FUEL_TYPES.map((value) => ({ value, label: t(`fuel:types.${value}`) }))}
         value={fuelType}
         onChange={(value) => updateSettings({ fuelType: value })}
+      />
+      <SwitchRow
+        icon={Volume2}
+        title={t('voice')}
+        value={!isMuted}
+        onChange={(isOn) => navigation.setMuted(!isOn)}
       />
     </Section>
   );

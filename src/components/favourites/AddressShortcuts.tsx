@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { IconTile, Text } from '@/components/ui';
+import type { Favourite } from '@/store/favouritesStore';
+
+import { findNamedAddress, namedAddresses, pickNamedAddress } from './namedAddresses';
+
+/** Offers to set Home and Work while they are not among `places`. */
+export function AddressShortcuts({ places }: { places: Favourite[] }): ReactNode {
+  const { t } = useTranslation('favourites');
+  const savedAddresses = places.map(findNamedAddress);
+  const missingAddresses = namedAddresses.filter((address) => !savedAddresses.includes(address));
+  if (missingAddresses.length === 0) return null;
+
+  return (
+    <View className="flex-row gap-2 px-4 pb-2">
+      {missingAddresses.map((address) => (
+        <Pressable
+          key={address.target.targetId}
+          role="button"
+          className="flex-1 flex-row items-center gap-3 rounded-card bg-card p-3 active:opacity-60"
+          onPress={() => pickNamedAddress(address, t(address.target.targetId))}
+        >
+          <IconTile icon={address.icon} color="secondary" />
+          <View className="flex-1">
+            <Text variant="headline" numberOfLines={1}>
+              {t(address.target.targetId)}
+            </Text>
+            <Text variant="footnote" color="tint" numberOfLines={1}>
+              {t('setAddress')}
+            </Text>
+          </View>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
