@@ -105,5 +105,5 @@ def _publish_changes(context: ImportContext) -> None:
         LEFT JOIN charger_records AS record USING (id)
     """)
     while rows := context.execute(f"FETCH {_NOTIFICATION_BATCH_SIZE} FROM changed_stations").all():
-        publish_place_changes(context.connection, "chargers", (PlaceChange(*row) for row in rows))
+        publish_place_changes(context.connection, "chargers", map(PlaceChange._make, rows))
     context.execute("CLOSE changed_stations")

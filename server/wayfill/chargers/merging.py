@@ -32,16 +32,16 @@ def merge_chargers(context: ImportContext) -> None:
 
 
 def _refuse_older_capture(context: ImportContext) -> None:
-    older_count, newer_count = context.execute("""
-        SELECT count(*) FILTER (WHERE staged.updated_at < stored.updated_at),
-               count(*) FILTER (WHERE staged.updated_at > stored.updated_at)
+    counts = context.execute("""
+        SELECT count(*) FILTER (WHERE staged.updated_at < stored.updated_at) AS older,
+               count(*) FILTER (WHERE staged.updated_at > stored.updated_at) AS newer
         FROM staged_chargers AS staged JOIN charger_records AS stored USING (id)
     """).one()
     # Removing a charge point can lower its location's time, so a few older records prove nothing.
     record_count = context.report.imported_counts[STAGED_CHARGERS.label]
-    if older_count > max(newer_count, record_count // 100):
+    if counts.older > max(counts.newer, record_count // 100):
         raise FeedError(
-            f"the capture is older than the loaded one: {older_count:,} chargers of source "
+            f"the capture is older than the loaded one: {counts.older:,} chargers of source "
             f"{context.source!r} have a newer version in the database"
         )
 
@@ -84,10 +84,11 @@ def _delete_hidden_records(context: ImportContext) -> None:
         ), noted AS (
             INSERT INTO affected_stations SELECT station_id FROM deleted
         )
-        SELECT hidden_reason, count(*) FROM hidden GROUP BY hidden_reason
+        SELECT hidden_reason, count(*) AS record_count FROM hidden GROUP BY hidden_reason
     """)
-    for reason, record_count in hidden_counts.all():
-        context.report.reject_staged(STAGED_CHARGERS.label, f"charger is {reason}", record_count)
+    for row in hidden_counts.all():
+        reason = f"charger is {row.hidden_reason}"
+        context.report.reject_staged(STAGED_CHARGERS.label, reason, row.record_count)
 
 
 def _upsert_records(context: ImportContext) -> None:

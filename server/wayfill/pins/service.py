@@ -58,7 +58,9 @@ async def _find_clusters(
     place_filter: PlaceFilter,
     cells: CellRange,
 ) -> list[Cluster]:
-    statement = layer.grid and select_grid_clusters(layer.grid, place_filter.conditions, cells)
+    statement = None
+    if layer.grid is not None:
+        statement = select_grid_clusters(layer.grid, place_filter.conditions, cells)
     if statement is None:
         lat, lng = layer.places.c.lat, layer.places.c.lng
         statement = (

@@ -19,7 +19,6 @@ from wayfill.chargers.records import (
 from wayfill.chargers.vocabulary import ConnectorStatus, PaymentMethod, PlugType
 from wayfill.feeds.errors import RecordError
 from wayfill.feeds.fields import (
-    BoundingBox,
     clean_text,
     parse_identifier,
     parse_number,
@@ -28,6 +27,7 @@ from wayfill.feeds.fields import (
 from wayfill.feeds.readers.csv import CsvLayout, CsvRow, parse_csv
 from wayfill.feeds.records import ParsedItem
 from wayfill.opening_hours.expressions import ALWAYS_OPEN
+from wayfill.schemas import BoundingBox
 
 GERMANY = BoundingBox(west=5.8, south=47.2, east=15.1, north=55.1)
 TIME_ZONE = ZoneInfo("Europe/Berlin")
