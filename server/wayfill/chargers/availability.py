@@ -21,6 +21,13 @@ class StatusClock:
     imported_at: datetime | None
     """The last import of the source that reported the statuses."""
 
+    @property
+    def expires_at(self) -> datetime | None:
+        return self.imported_at and self.imported_at + MAX_IMPORT_AGE
+
+    def has_current_status(self, points: Sequence[StoredChargePoint]) -> bool:
+        return any(self.get_status(point) is not ConnectorStatus.UNKNOWN for point in points)
+
     def get_status(self, point: StoredChargePoint) -> ConnectorStatus:
         """Return the point's status, or UNKNOWN if the status or its import is outdated."""
         if "status" not in point or self.imported_at is None:
@@ -37,6 +44,7 @@ class PointSummary(TypedDict):
     point_count: int
     available_count: int | None
     is_out_of_order: bool
+    status_expires_at: datetime | None
 
 
 def summarize_points(
@@ -61,6 +69,7 @@ def summarize_points(
         point_count=point_count,
         available_count=available_count if is_known else None,
         is_out_of_order=0 < point_count == counts[ConnectorStatus.OUT_OF_ORDER],
+        status_expires_at=clock.expires_at if clock.has_current_status(points) else None,
     )
 
 

@@ -11,7 +11,7 @@ from wayfill.chargers.vocabulary import PaymentMethod, PlugType
 from wayfill.schemas import ApiModel, ShortText
 
 MAX_POWER_KW = 4000
-MAX_FILTER_VALUES = 50
+MAX_FILTER_VALUES = 100
 
 
 class ChargerFilters(ApiModel):

@@ -33,6 +33,9 @@ class ChargerAvailability(ApiModel):
     point_count: int = Field(description="0 if no source lists the points")
     available_count: int | None = Field(description="Null if unknown or outdated")
     is_out_of_order: bool
+    status_expires_at: datetime | None = Field(
+        description="When a cached copy of the statuses becomes outdated; null if none is known"
+    )
 
 
 class ChargeStationSummary(ChargerAvailability):

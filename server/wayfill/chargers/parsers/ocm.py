@@ -98,7 +98,7 @@ def _parse_poi(reference: ReferenceData, poi: JsonObject) -> Iterator[ChargerRow
         street=address.get("AddressLine1"),
         postcode=address.get("Postcode"),
         city=address.get("Town"),
-        usage_cost=clean_text(poi.get("UsageCost")),
+        usage_cost=None if _is_free_of_charge(poi) else clean_text(poi.get("UsageCost")),
         payment_methods=_find_payment_methods(poi),
         charge_points=[_parse_connection(poi, connection) for connection in existing_connections],
         credit=_find_credit(reference, poi),
@@ -131,10 +131,14 @@ def _find_operator(reference: ReferenceData, poi: JsonObject) -> object:
     return (embedded or reference.operators.get(operator_id, {})).get("Title")
 
 
+def _is_free_of_charge(poi: JsonObject) -> bool:
+    return (clean_text(poi.get("UsageCost")) or "").lower() in FREE_OF_CHARGE_TEXTS
+
+
 def _find_payment_methods(poi: JsonObject) -> Iterator[PaymentMethod]:
     if _get_reference_id(poi, "UsageType") == MEMBERSHIP_USAGE_ID:
         yield PaymentMethod.RFID_CARD
-    if (clean_text(poi.get("UsageCost")) or "").lower() in FREE_OF_CHARGE_TEXTS:
+    if _is_free_of_charge(poi):
         yield PaymentMethod.FREE
 
 
