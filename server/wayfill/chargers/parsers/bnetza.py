@@ -35,7 +35,7 @@ TITLE_ROWS_BYTES = 4096
 POINT_NUMBERS = range(1, 7)
 LAYOUT = CsvLayout(
     required_columns=(
-        "ladeeinrichtungs-id", "betreiber", "status", "straße", "hausnummer", "postleitzahl", "ort",
+        "ladeeinrichtungs-id", "betreiber", "status", "strasse", "hausnummer", "postleitzahl", "ort",
         "breitengrad", "längengrad", "bezahlsysteme", "steckertypen1", "nennleistung stecker1",
     )
 )  # fmt: skip
@@ -89,7 +89,7 @@ def _read_edition_date(stream: BinaryIO) -> datetime | None:
 def _parse_row(edition_date: datetime | None, row: CsvRow) -> Iterator[ChargerRow]:
     status = STATUSES.get(row["status"].strip().lower())
     # The register writes 0 for a missing house number.
-    street = clean_text(f"{row['straße']} {row['hausnummer'].strip().lstrip('0')}")
+    street = clean_text(f"{row['strasse']} {row['hausnummer'].strip().lstrip('0')}")
     payment_systems = row["bezahlsysteme"].lower()
     yield build_charger_row(
         record_id=parse_identifier(row["ladeeinrichtungs-id"], "ladeeinrichtungs-id"),
