@@ -34,6 +34,8 @@ export interface PlacePage<Item> {
   items: Item[];
   nextCursor: string | null;
   totalCount: number;
+  /** True if there are more results than `totalCount`. */
+  isTotalCountCapped?: boolean;
 }
 
 /** The parameters that all list endpoints share. */
@@ -60,6 +62,7 @@ export interface PlaceList {
   /** Undefined until a response or a cached list is available. */
   items: PlaceItem[] | undefined;
   totalCount: number | undefined;
+  isTotalCountCapped: boolean;
   /** When the items were fetched, if the API is slow or unreachable; else null. */
   offlineSince: number | null;
   error: Error | null;
@@ -110,6 +113,7 @@ export function usePlaceList(
   return {
     items,
     totalCount: data?.pages[0]?.totalCount,
+    isTotalCountCapped: data?.pages[0]?.isTotalCountCapped ?? false,
     offlineSince:
       data && isUnreachable ? query.dataUpdatedAt || (closest?.updatedAt ?? null) : null,
     error: query.error,

@@ -11,10 +11,11 @@ export function createFilterStore<Filters extends object>(options: {
   name: string;
   version: number;
   initialState: Filters;
-}): FilterStore<Filters> {
+}): FilterStore<Filters> & { getFilters(): Filters } {
   const useStore = createPersistedStore(options);
   return {
     useFilters: () => useStore(),
+    getFilters: useStore.getState,
     setFilters: (changes) => useStore.setState(changes),
     resetFilters: () => useStore.setState(options.initialState),
   };

@@ -26,7 +26,10 @@ test('chargers', async ({ app }) => {
   await page.getByRole('button', { name: CLOSE }).click();
   await app.takeScreenshot('charger-list-filtered');
 
-  await page.getByRole('button', { name: /150\skW/ }).first().click();
+  await page
+    .getByRole('button', { name: /150\skW/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: /CCS/ }).first().click();
   await page.getByRole('tab').first().click();
   await app.moveMap({ lat: 47.6633, lng: 9.1753 }, 13);

@@ -1,5 +1,6 @@
 """What loads the demo data. Each step takes a connection and the current time."""
 
+from dev.demo.chargers import load_charger_listings, load_charger_statuses
 from dev.demo.fuel import change_fuel_prices, load_fuel_benefits, load_fuel_prices
 from dev.demo.importing import load_extract
 from dev.demo.members import load_members
@@ -7,11 +8,12 @@ from dev.demo.members import load_members
 INITIAL_STEPS = (
     load_extract,
     load_fuel_benefits,
+    load_charger_listings,
 )
 """Run once per database, in this order."""
 
-STARTUP_STEPS = (load_fuel_prices, load_members)
+STARTUP_STEPS = (load_fuel_prices, load_members, load_charger_statuses)
 """Run at every start, for data that is relative to the current time. Keep them fast."""
 
-PERIODIC_STEPS = (change_fuel_prices,)
+PERIODIC_STEPS = (change_fuel_prices, load_charger_statuses)
 """Run repeatedly while `npm run dev` runs, and never during tests."""

@@ -43,7 +43,14 @@ def count_stations(engine):
     ],
 )
 def test_ocpi_capture(
-    client, engine, feed_importer, feeds_directory, file_name, list_key, expected_count, expected_rejections
+    client,
+    engine,
+    feed_importer,
+    feeds_directory,
+    file_name,
+    list_key,
+    expected_count,
+    expected_rejections,
 ):
     path = feeds_directory / "ocpi" / file_name
     document = json.loads(read_text(path))
@@ -122,7 +129,13 @@ def test_ocm_capture(
     [("excerpt_2026-09.csv", 10, 10), ("berlin_2026.csv.gz", 4464, 2888)],
 )
 def test_register_capture(
-    client, engine, feed_importer, feeds_directory, file_name, expected_device_count, expected_station_count
+    client,
+    engine,
+    feed_importer,
+    feeds_directory,
+    file_name,
+    expected_device_count,
+    expected_station_count,
 ):
     path = feeds_directory / "bnetza" / file_name
     text = read_text(path)
@@ -130,13 +143,18 @@ def test_register_capture(
 
     report = feed_importer.import_paths("bnetza", path)
 
-    assert (report.imported_counts, report.rejected_counts) == ({"chargers": expected_device_count}, {})
+    assert (report.imported_counts, report.rejected_counts) == (
+        {"chargers": expected_device_count},
+        {},
+    )
     assert count_stations(engine) == expected_station_count
     for raw in sample_evenly(list(csv.DictReader(lines, delimiter=";"))):
         station = client.get(f"/chargers/bnetza:{raw['Ladeeinrichtungs-ID']}").json()
         power_kw = float(raw["Nennleistung Stecker1"].split(";")[0].replace(",", "."))
         assert station["operator"] == " ".join(raw["Betreiber"].split())
-        assert station["lat"] == pytest.approx(float(raw["Breitengrad"].replace(",", ".")), abs=0.002)
+        assert station["lat"] == pytest.approx(
+            float(raw["Breitengrad"].replace(",", ".")), abs=0.002
+        )
         assert station["pointCount"] >= int(raw["Anzahl Ladepunkte"])
         assert power_kw in [kw for _, kw, _, _ in list_connectors(station)]
 
@@ -146,7 +164,9 @@ def test_osm_chargers_merge_with_the_community_list(engine, feed_importer, real_
     pois = sorted(ocm_directory.glob("transcribed/LI/*.json"))
     feed_importer.import_paths("ocm", ocm_directory / "referencedata.json", *pois)
 
-    report = feed_importer.import_paths("osm", real_data_directory / "osm/liechtenstein-2026.osm.pbf")
+    report = feed_importer.import_paths(
+        "osm", real_data_directory / "osm/liechtenstein-2026.osm.pbf"
+    )
 
     assert report.imported_counts["chargers"] == 17
     assert count_stations(engine) == len(pois) + 17 - 7

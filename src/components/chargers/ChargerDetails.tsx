@@ -27,7 +27,8 @@ function Field({ label, children }: { label: string; children: ReactNode }): Rea
 function PaymentSection({ station }: { station: Station }): ReactNode {
   const { t } = useTranslation('chargers');
   const accepted = paymentMethods.filter(({ method }) => station.paymentMethods.includes(method));
-  const cost = station.usageCost ?? (station.paymentMethods.includes('FREE') ? t('payments.FREE') : null);
+  const cost =
+    station.usageCost ?? (station.paymentMethods.includes('FREE') ? t('payments.FREE') : null);
   return (
     <Section title={t('sheet.payment')}>
       {station.operator ? (

@@ -30,7 +30,9 @@ function getPinStyle(pin: ChargerPin, { formatNumber }: Formatters, now: number)
   if (pin.maxPowerKw === null) return { image: 'marker-charger', color, rank };
   return {
     image: isUnavailable ? 'pill-muted' : 'pill-charger',
-    label: i18n.t('chargers:power', { power: formatNumber(pin.maxPowerKw, pin.maxPowerKw < 10 ? 1 : 0) }),
+    label: i18n.t('chargers:power', {
+      power: formatNumber(pin.maxPowerKw, pin.maxPowerKw < 10 ? 1 : 0),
+    }),
     color,
     rank,
   };

@@ -24,7 +24,7 @@ export function FilterSheet({ category, center, onClose }: FilterSheetProps): Re
   const formatters = useFormatters();
   const filters = category.useFilters();
   const radiusKm = useRadiusKm(category);
-  const { totalCount } = usePlaceList(category, filters, center, radiusKm);
+  const { totalCount, isTotalCountCapped } = usePlaceList(category, filters, center, radiusKm);
 
   function reset(): void {
     category.resetFilters();
@@ -43,7 +43,9 @@ export function FilterSheet({ category, center, onClose }: FilterSheetProps): Re
             label={
               totalCount === undefined
                 ? t('filters.show')
-                : t('filters.showCount', { count: totalCount })
+                : t(isTotalCountCapped ? 'filters.showCapped' : 'filters.showCount', {
+                    count: totalCount,
+                  })
             }
             className="flex-1"
             onPress={onClose}

@@ -31,10 +31,17 @@ interface OperatorPickerProps {
   operators: UseQueryResult<(Operator & { stationCount: number })[]>;
   selected: Operator[];
   onChange: (selected: Operator[]) => void;
+  /** For a category whose `operators` are the server's matches for the search text. */
+  onSearch?: (searchText: string) => void;
 }
 
 /** A row of the filter sheet that opens a searchable list of operators. */
-export function OperatorPicker({ operators, selected, onChange }: OperatorPickerProps): ReactNode {
+export function OperatorPicker({
+  operators,
+  selected,
+  onChange,
+  onSearch,
+}: OperatorPickerProps): ReactNode {
   const { t } = useTranslation(['map', 'common']);
   const [searchText, setSearchText] = useState('');
   // The selection at the time of opening comes first, and rows stay in place while it changes.
@@ -48,8 +55,20 @@ export function OperatorPicker({ operators, selected, onChange }: OperatorPicker
     ...new Map(
       [...(pinned ?? []), ...(operators.data ?? [])].map(({ key, name }) => [key, { key, name }]),
     ).values(),
-  ].filter(({ name }) => containsText(name, searchText));
+  ].filter(
+    ({ key, name }) => (onSearch && stationCounts.has(key)) || containsText(name, searchText),
+  );
   const isSelected = ({ key }: Operator) => selected.some((operator) => operator.key === key);
+
+  function describeStationCount({ key }: Operator): string | undefined {
+    const count = stationCounts.get(key);
+    return count === undefined ? undefined : t('operators.stationCount', { count });
+  }
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    onSearch?.(text);
+  }
 
   function toggleOperator(operator: Operator): void {
     onChange(
@@ -69,7 +88,7 @@ export function OperatorPicker({ operators, selected, onChange }: OperatorPicker
             : (selected[0]?.name ?? t('operators.all'))
         }
         onPress={() => {
-          setSearchText('');
+          changeSearchText('');
           setPinned(selected);
         }}
       />
@@ -86,7 +105,7 @@ export function OperatorPicker({ operators, selected, onChange }: OperatorPicker
             icon={Search}
             autoCorrect={false}
             returnKeyType="search"
-            onChangeText={setSearchText}
+            onChangeText={changeSearchText}
           />
         }
         footer={<Button label={t('common:actions.done')} onPress={close} />}
@@ -100,9 +119,7 @@ export function OperatorPicker({ operators, selected, onChange }: OperatorPicker
                 key={operator.key}
                 role="checkbox"
                 title={operator.name}
-                subtitle={t('operators.stationCount', {
-                  count: stationCounts.get(operator.key) ?? 0,
-                })}
+                subtitle={describeStationCount(operator)}
                 selected={isSelected(operator)}
                 onPress={() => toggleOperator(operator)}
               />

@@ -131,7 +131,7 @@ export function PlaceList({
         ListHeaderComponent={
           <View className="flex-row items-center justify-between gap-2 px-5 pb-2">
             <Text variant="footnote" color="secondary" className="shrink">
-              {t('list.summary', {
+              {t(list.isTotalCountCapped ? 'list.summaryCapped' : 'list.summary', {
                 count: list.totalCount ?? 0,
                 radius: formatRadius(formatters, radiusKm),
               })}

@@ -1,3 +1,4 @@
+import { chargerCategory } from '@/components/chargers/chargerCategory';
 import { fuelCategory } from '@/components/fuel/fuelCategory';
 import { useBrowseStore } from '@/store/browseStore';
 import type { FavouriteTarget } from '@/store/favouritesStore';
@@ -5,7 +6,7 @@ import type { FavouriteTarget } from '@/store/favouritesStore';
 import type { PlaceCategory } from './types';
 
 /** Every kind of place that the app can list and show on the map, in display order. */
-export const placeCategories: [PlaceCategory, ...PlaceCategory[]] = [fuelCategory];
+export const placeCategories: [PlaceCategory, ...PlaceCategory[]] = [fuelCategory, chargerCategory];
 
 /** Undefined for addresses, which belong to no category. */
 export function findCategory(targetType: FavouriteTarget['targetType']): PlaceCategory | undefined {

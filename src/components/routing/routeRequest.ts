@@ -1,3 +1,4 @@
+import { getChargerFilterQuery, type ChargerFilters } from '@/api/chargers';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getLanguage, type Language } from '@/i18n';
 import type {
@@ -6,6 +7,7 @@ import type {
   VehicleProfile,
   Waypoint,
 } from '@/services/routing';
+import { chargerFilterStore } from '@/store/chargerFilterStore';
 import { useSettingsStore, type Settings } from '@/store/settingsStore';
 import { getDefaultProfile, useVehiclesStore, type VehiclesState } from '@/store/vehiclesStore';
 
@@ -44,8 +46,10 @@ function addSettings(
   language: Language,
   { units }: Settings,
   { ownedVignettes, electricityTariff }: VehiclesState,
+  filters: ChargerFilters,
 ): RouteCalculationRequest {
-  return { ...request, language, units, ownedVignettes, electricityTariff };
+  const chargerFilters = getChargerFilterQuery(filters);
+  return { ...request, language, units, ownedVignettes, electricityTariff, chargerFilters };
 }
 
 /** Adds the driver's current settings to `request`, for `RoutingService.calculateRoutes`. */
@@ -55,6 +59,7 @@ export function buildCalculationRequest(request: RouteRequest): RouteCalculation
     getLanguage(),
     useSettingsStore.getState(),
     useVehiclesStore.getState(),
+    chargerFilterStore.getFilters(),
   );
 }
 
@@ -65,5 +70,6 @@ export function useCalculationRequest(
   const language = useLanguage();
   const settings = useSettingsStore();
   const vehicles = useVehiclesStore();
-  return request && addSettings(request, language, settings, vehicles);
+  const chargerFilters = chargerFilterStore.useFilters();
+  return request && addSettings(request, language, settings, vehicles, chargerFilters);
 }

@@ -35,8 +35,9 @@ TITLE_ROWS_BYTES = 4096
 POINT_NUMBERS = range(1, 7)
 LAYOUT = CsvLayout(
     required_columns=(
-        "ladeeinrichtungs-id", "betreiber", "status", "strasse", "hausnummer", "postleitzahl", "ort",
-        "breitengrad", "längengrad", "bezahlsysteme", "steckertypen1", "nennleistung stecker1",
+        "ladeeinrichtungs-id", "betreiber", "status", "strasse", "hausnummer", "postleitzahl",
+        "ort", "breitengrad", "längengrad", "bezahlsysteme", "steckertypen1",
+        "nennleistung stecker1",
     )
 )  # fmt: skip
 STATUSES = {"in betrieb": ConnectorStatus.UNKNOWN, "in wartung": ConnectorStatus.OUT_OF_ORDER}

@@ -14,13 +14,13 @@ MAX_HEADER_LINE_NUMBER = 30
 MAX_LINE_LENGTH = 1_000_000
 
 type CsvRow = dict[str, str]
-"""Cells by lower-case column name."""
+"""Cells by case-folded column name."""
 
 
 @dataclass(frozen=True)
 class CsvLayout:
     required_columns: tuple[str, ...]
-    """Lower-case names. The header is the first line that has them all."""
+    """Case-folded names. The header is the first line that has them all."""
     delimiters: str = ",;\t|"
     is_quoted: bool = True
     repair_row: Callable[[list[str]], list[str]] | None = None
@@ -73,7 +73,7 @@ def _find_header(lines: _LineReader, layout: CsvLayout) -> _Header:
     for line in islice(lines, MAX_HEADER_LINE_NUMBER):
         for delimiter in layout.delimiters:
             cells = next(_read_cells([line], delimiter, layout, is_strict=False), [])
-            columns = [cell.strip().lower() for cell in cells]
+            columns = [cell.strip().casefold() for cell in cells]
             missing = [name for name in layout.required_columns if name not in columns]
             if not missing:
                 _check_unique_columns(columns, layout)

@@ -1,4 +1,5 @@
 export { default as account } from './account.json';
+export { default as chargers } from './chargers.json';
 export { default as common } from './common.json';
 export { default as countries } from './countries.json';
 export { default as favourites } from './favourites.json';
