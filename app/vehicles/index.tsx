@@ -28,7 +28,7 @@ export default function VehiclesScreen(): ReactNode {
               key={id}
               icon={vehicleIcons[profile.type]}
               title={name}
-              subtitle={describeProfile(profile, t, formatters)}
+              subtitle={describeProfile(profile, formatters)}
               value={id === defaultVehicle?.id ? t('default') : undefined}
               onPress={() => router.push({ pathname: '/vehicles/edit', params: { id } })}
             />

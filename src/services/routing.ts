@@ -6,10 +6,7 @@ export type Waypoint = Schemas['Waypoint'];
 export type VehicleProfile = Schemas['VehicleProfile'];
 export type VehicleType = Schemas['VehicleType'];
 export type RouteCalculationRequest = Schemas['RouteCalculationRequest'];
-export type RouteRequest = Pick<
-  RouteCalculationRequest,
-  'stops' | 'profile' | Extract<keyof RouteCalculationRequest, `avoid${string}`>
->;
+export type RouteRequest = Schemas['RouteRequest'];
 export type RouteCalculation = Schemas['RouteCalculation'];
 export type RouteOption = Schemas['RouteOption'];
 export type RoutingCountries = Schemas['RoutingCountries'];

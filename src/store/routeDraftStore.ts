@@ -105,8 +105,8 @@ export function reverseStops(): void {
 }
 
 /** Starts a new route from the current position, with the same vehicle and avoid options. */
-export function resetStops(destination: Waypoint | null = null): () => void {
-  const stops = [createStop(CURRENT_POSITION), createStop(destination)];
+export function resetStops(): () => void {
+  const stops = [createStop(CURRENT_POSITION), createStop(null)];
   return updateDraft({ stops, savedRouteId: null });
 }
 

@@ -10,9 +10,9 @@ import type {
 import { chargerFilterStore } from '@/store/chargerFilterStore';
 import { useSettingsStore, type Settings } from '@/store/settingsStore';
 import { getDefaultProfile, useVehiclesStore, type VehiclesState } from '@/store/vehiclesStore';
+import { truncateName } from '@/utils/text';
 
 export const MAX_STOP_COUNT = 12;
-const MAX_LABEL_LENGTH = 200;
 
 export type AvoidOptions = Required<Omit<RouteRequest, 'stops' | 'profile'>>;
 
@@ -32,7 +32,7 @@ export function buildRouteRequest(
 ): RouteRequest {
   return {
     stops: stops.map(({ label = '', lat, lng }) => ({
-      label: Array.from(label).slice(0, MAX_LABEL_LENGTH).join(''),
+      label: truncateName(label),
       lat,
       lng,
     })),

@@ -5,6 +5,7 @@ import { useRoutingCountries } from '@/api/routes';
 import { ErrorState, OptionRow, Section, SkeletonList, Text } from '@/components/ui';
 import { useCountryName } from '@/hooks/useCountryName';
 import type { RoutingCountries } from '@/services/routing';
+import { toggleValue } from '@/utils/arrays';
 import { containsText } from '@/utils/text';
 
 interface CountryChecklistProps {
@@ -46,13 +47,7 @@ export function CountryChecklist({
           role="checkbox"
           title={name}
           selected={isSelected}
-          onPress={() =>
-            onChange(
-              isSelected
-                ? selectedCodes.filter((other) => other !== code)
-                : [...selectedCodes, code],
-            )
-          }
+          onPress={() => onChange(toggleValue(selectedCodes, code))}
         />
       ))}
     </Section>

@@ -13,7 +13,7 @@ import {
   type VehicleFormOutput,
 } from './vehicleFormSchema';
 import { VehicleTypePicker } from './VehicleTypePicker';
-import { FUEL_TYPES, getEnergyUnit, hasDimensions } from './vehicleTypes';
+import { FUEL_TYPES, getEnergyUnit, getFuelName, hasDimensions } from './vehicleTypes';
 
 interface VehicleFieldsProps {
   control: Control<VehicleFormInput, unknown, VehicleFormOutput>;
@@ -45,7 +45,7 @@ export function VehicleFields({ control }: VehicleFieldsProps): ReactNode {
                 <Chip
                   key={value}
                   role="radio"
-                  label={t(`fuels.${value}`)}
+                  label={getFuelName(value)}
                   selected={value === fuelType.value}
                   onPress={() => fuelType.onChange(value)}
                 />

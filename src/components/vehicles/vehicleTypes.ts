@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Bike from 'lucide-react-native/icons/bike';
 import Car from 'lucide-react-native/icons/car';
@@ -7,6 +6,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Van from 'lucide-react-native/icons/van';
 
+import { i18n } from '@/i18n';
 import type { VehicleProfile, VehicleType } from '@/services/routing';
 import type { Formatters } from '@/utils/formatters';
 
@@ -26,6 +26,10 @@ export function hasDimensions(type: VehicleType): boolean {
   return type === 'TRAILER' || type === 'MOTORHOME';
 }
 
+export function getFuelName(fuelType: (typeof FUEL_TYPES)[number]): string {
+  return fuelType === 'ELECTRIC' ? i18n.t('vehicles:electric') : i18n.t(`fuel:types.${fuelType}`);
+}
+
 export function getEnergyUnit(fuelType: VehicleProfile['fuelType']): string {
   if (fuelType === 'ELECTRIC') return 'kWh';
   return fuelType === 'CNG' ? 'kg' : 'l';
@@ -38,12 +42,11 @@ export function formatMeasure(value: number, unit: string, formatters: Formatter
 /** "Diesel · 9.5 l/100 km · 2.9 m · 3.5 t", without the values that are not set. */
 export function describeProfile(
   { fuelType, consumptionPer100, heightM, weightT }: VehicleProfile,
-  t: TFunction<'vehicles'>,
   formatters: Formatters,
 ): string {
   const consumptionUnit = `${getEnergyUnit(fuelType)}/100\u00A0km`;
   return [
-    fuelType && t(`fuels.${fuelType}`),
+    fuelType && getFuelName(fuelType),
     consumptionPer100 && formatMeasure(consumptionPer100, consumptionUnit, formatters),
     heightM && formatMeasure(heightM, 'm', formatters),
     weightT && formatMeasure(weightT, 't', formatters),
