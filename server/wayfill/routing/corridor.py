@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from math import ceil
 
 import numpy as np
 import shapely
@@ -24,14 +25,16 @@ from wayfill.routing.route import Route
 CORRIDOR_RADIUS_M = 2000
 METRES_PER_DEGREE = EARTH_RADIUS_M * np.pi / 180
 
-# An index scan serves a short piece with few vertices well, and a whole route not at all.
-COARSE_TOLERANCE_DEGREES = 0.002
-COARSE_RADIUS_M = CORRIDOR_RADIUS_M + 250
-MAX_COARSE_SEGMENT_DEGREES = 0.05
-SEGMENTS_PER_PIECE = 6
+SAMPLE_SPACING_M = 400
+MAX_BATCH_PAIR_COUNT = 100_000
 
-FINE_TOLERANCE_DEGREES = 3e-5
-SEGMENTS_PER_BATCH = 64
+# An index scan serves a short piece with few vertices well, and a whole route not at all.
+PIECE_TOLERANCE_DEGREES = 0.003
+MAX_PIECE_SEGMENT_DEGREES = 0.1
+SEGMENTS_PER_PIECE = 4
+COARSE_RADIUS_M = ceil(
+    CORRIDOR_RADIUS_M + SAMPLE_SPACING_M / 2 + PIECE_TOLERANCE_DEGREES * METRES_PER_DEGREE
+)
 
 PIECES = (
     select(literal_column("ST_GeogFromWKB(wkb)").label("line"))
@@ -58,59 +61,86 @@ def build_corridor_condition(location: InstrumentedAttribute[WKBElement]) -> Col
     return func.ST_DWithin(location, PIECES.c.line, COARSE_RADIUS_M, false())
 
 
-def split_into_pieces(lines: Sequence[FloatArray]) -> list[bytes]:
-    """Return short, simplified parts of `lines` as WKB."""
+def split_into_pieces(routes: Sequence[Route]) -> list[bytes]:
+    """Return short, simplified parts of `routes` as WKB."""
     pieces: list[bytes] = []
-    for line in lines:
-        simplified = simplify_line(line, COARSE_TOLERANCE_DEGREES, MAX_COARSE_SEGMENT_DEGREES)
-        pieces += [
-            shapely.LineString(simplified[start : start + SEGMENTS_PER_PIECE + 1]).wkb
-            for start in range(0, len(simplified) - 1, SEGMENTS_PER_PIECE)
-        ]
+    for route in routes:
+        line = shapely.LineString(sample_route(route))
+        simplified = shapely.simplify(line, PIECE_TOLERANCE_DEGREES, preserve_topology=False)
+        if simplified.length > 0:
+            line = simplified.segmentize(MAX_PIECE_SEGMENT_DEGREES)
+        points = shapely.get_coordinates(line)
+        starts = np.arange(0, len(points) - 1, SEGMENTS_PER_PIECE)[:, None]
+        indexes = np.minimum(starts + np.arange(SEGMENTS_PER_PIECE + 1), len(points) - 1)
+        pieces += np.asarray(shapely.to_wkb(shapely.linestrings(points[indexes]))).tolist()
     return list(dict.fromkeys(pieces))
 
 
-def simplify_line(points: FloatArray, tolerance: float, max_segment_length: float) -> FloatArray:
-    """Simplify rows of (longitude, latitude). A third column is kept."""
-    line = shapely.simplify(shapely.LineString(points), tolerance, preserve_topology=False)
-    if line.length == 0:
-        return points[[0, -1]]
-    return shapely.get_coordinates(line.segmentize(max_segment_length), include_z=line.has_z)
+def sample_route(route: Route) -> FloatArray:
+    """Return a point every `SAMPLE_SPACING_M` along the route, the last one at its end."""
+    distances_m = np.arange(route.distance_m // SAMPLE_SPACING_M + 2) * SAMPLE_SPACING_M
+    return np.column_stack(
+        [np.interp(distances_m, route.distances_m, axis) for axis in route.coordinates.T]
+    )
 
 
 def locate_in_corridor(route: Route, points: FloatArray) -> CorridorPositions:
     """Project `points` on the route, and keep those within `CORRIDOR_RADIUS_M`."""
-    offsets_m = np.full(len(points), np.inf)
-    along_m = np.zeros(len(points))
-    measured_line = np.column_stack((route.coordinates, route.distances_m))
-    line = simplify_line(measured_line, FINE_TOLERANCE_DEGREES, MAX_COARSE_SEGMENT_DEGREES)
-    scales = np.column_stack((np.cos(np.radians(points[:, 1])), np.ones(len(points))))
-    margins = CORRIDOR_RADIUS_M / METRES_PER_DEGREE / scales
-    lower_corners, upper_corners = points - margins, points + margins
-    for start in range(0, len(line) - 1, SEGMENTS_PER_BATCH):
-        batch = line[start : start + SEGMENTS_PER_BATCH + 1]
-        overlaps = (upper_corners >= batch[:, :2].min(0)) & (lower_corners <= batch[:, :2].max(0))
-        indexes = np.flatnonzero(overlaps[:, 0] & overlaps[:, 1])
-        batch_offsets_m, batch_along_m = project_points(points[indexes], batch)
-        is_closer = batch_offsets_m < offsets_m[indexes]
-        offsets_m[indexes[is_closer]] = batch_offsets_m[is_closer]
-        along_m[indexes[is_closer]] = batch_along_m[is_closer]
-    inside = np.flatnonzero(offsets_m <= CORRIDOR_RADIUS_M)
-    inside = inside[np.lexsort((offsets_m[inside], along_m[inside]))]
-    return CorridorPositions(inside, along_m[inside], offsets_m[inside])
+    point_indexes, segment_indexes = list_nearby_segments(route, points)
+    offsets_m, fractions = project_on_segments(route, points[point_indexes], segment_indexes)
+    group_starts = np.flatnonzero(np.diff(point_indexes, prepend=-1))
+    min_offsets_m = np.full(len(points), -1.0)
+    min_offsets_m[point_indexes[group_starts]] = np.minimum.reduceat(offsets_m, group_starts)
+    is_nearest = (offsets_m == min_offsets_m[point_indexes]) & (offsets_m <= CORRIDOR_RADIUS_M)
+    # Where the route passes a point twice at the same distance, the first passage counts.
+    indexes, first_pairs = np.unique(point_indexes[is_nearest], return_index=True)
+    pairs = np.flatnonzero(is_nearest)[first_pairs]
+    segments = segment_indexes[pairs]
+    along_m = route.distances_m[segments] + fractions[pairs] * route.segment_lengths_m[segments]
+    order = np.lexsort((offsets_m[pairs], along_m))
+    return CorridorPositions(indexes[order], along_m[order], offsets_m[pairs][order])
 
 
-def project_points(points: FloatArray, line: FloatArray) -> tuple[FloatArray, FloatArray]:
-    """Return each point's distance to `line`, and the line's third column at the nearest spot."""
-    x = (line[:, 0] - points[:, :1]) * np.cos(np.radians(points[:, 1:]))
-    y = line[:, 1] - points[:, 1:]
-    dx, dy = np.diff(x), np.diff(line[:, 1])
-    x, y = x[:, :-1], y[:, :-1]
+def list_nearby_segments(route: Route, points: FloatArray) -> tuple[IndexArray, IndexArray]:
+    """Pair each point with the segments that can be its nearest. Pairs are sorted by point."""
+    samples = convert_to_unit_vectors(sample_route(route))
+    sample_columns = np.ascontiguousarray(samples.T)
+    vectors = convert_to_unit_vectors(points)
+    batch_size = MAX_BATCH_PAIR_COUNT // len(samples) + 1
+    batches = []
+    for start in range(0, len(points), batch_size):
+        cosines = np.einsum("ik,kj->ij", vectors[start : start + batch_size], sample_columns)
+        nearest_m = np.arccos(np.minimum(cosines.max(axis=1), 1)) * EARTH_RADIUS_M
+        # The route's nearest spot is within half the spacing of some sample.
+        reach_m = np.minimum(nearest_m, CORRIDOR_RADIUS_M) + SAMPLE_SPACING_M / 2
+        is_within_reach = cosines >= np.cos(reach_m / EARTH_RADIUS_M)[:, None]
+        batches.append(np.flatnonzero(is_within_reach) + start * len(samples))
+    point_indexes, sample_indexes = np.divmod(np.concatenate(batches), len(samples))
+
+    window_edges_m = (np.arange(len(samples) + 1) - 0.5) * SAMPLE_SPACING_M
+    edge_segments = np.searchsorted(route.distances_m[1:-1], window_edges_m)
+    counts = np.diff(edge_segments)[sample_indexes] + 1
+    first_segments = edge_segments[sample_indexes] - (np.cumsum(counts) - counts)
+    segment_indexes = np.repeat(first_segments, counts) + np.arange(counts.sum())
+    return np.repeat(point_indexes, counts), segment_indexes
+
+
+def convert_to_unit_vectors(coordinates: FloatArray) -> FloatArray:
+    lng, lat = np.radians(coordinates).T
+    return np.column_stack((np.cos(lat) * np.cos(lng), np.cos(lat) * np.sin(lng), np.sin(lat)))
+
+
+def project_on_segments(
+    route: Route, points: FloatArray, segment_indexes: IndexArray
+) -> tuple[FloatArray, FloatArray]:
+    """Return each point's distance to its segment, and the share of it before the nearest spot."""
+    lng, lat = route.coordinates.T
+    scales = np.cos(np.radians(points[:, 1]))
+    x, y = (lng[segment_indexes] - points[:, 0]) * scales, lat[segment_indexes] - points[:, 1]
+    dx, dy = np.diff(lng)[segment_indexes] * scales, np.diff(lat)[segment_indexes]
     fractions = np.clip(-(x * dx + y * dy) / np.maximum(dx * dx + dy * dy, 1e-20), 0, 1)
     squared_offsets = (x + fractions * dx) ** 2 + (y + fractions * dy) ** 2
-    rows, nearest = np.arange(len(points)), squared_offsets.argmin(axis=1)
-    measures = line[nearest, 2] + fractions[rows, nearest] * np.diff(line[:, 2])[nearest]
-    return np.sqrt(squared_offsets[rows, nearest]) * METRES_PER_DEGREE, measures
+    return np.sqrt(squared_offsets) * METRES_PER_DEGREE, fractions
 
 
 def select_evenly(distances_along_m: FloatArray, costs: FloatArray, limit: int) -> IndexArray:

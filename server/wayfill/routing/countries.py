@@ -20,6 +20,7 @@ type CountryArray = NDArray[np.str_]
 NO_COUNTRY = ""
 # Twice the median error of generalised borders. Shorter visits count as such errors.
 MIN_VISIT_LENGTH_M = 50
+MAX_COASTLINE_GAP_M = 2000
 LINE_TOLERANCE_DEGREES = 1e-4
 
 # Exact borders come last, so that they overwrite generalised ones where the two overlap.
@@ -48,19 +49,30 @@ class CountryMap:
         return countries
 
     def locate_segments(self, route: Route) -> CountryArray:
-        """Return each segment's country. Bridges and ferries continue the previous country."""
+        """Return each segment's country. What is no visit continues the previous country."""
         countries = self.locate_points(route.midpoints)
         visits = [
             (start, countries[start])
-            for start, end in pairwise(find_run_boundaries(countries))
-            if countries[start] != NO_COUNTRY
-            and route.distances_m[end] - route.distances_m[start] >= MIN_VISIT_LENGTH_M
+            for start, end in pairwise(find_run_boundaries(countries).tolist())
+            if is_visit(route, start, end, countries[start])
         ]
         if visits:
             countries[:] = visits[0][1]
         for start, country in visits[1:]:
             countries[start:] = country
         return countries
+
+
+def is_visit(route: Route, start: int, end: int, country: str) -> bool:
+    """Tell a real stay, in a country or beyond the imported borders, from an error of the data."""
+    lengths_m = route.segment_lengths_m[start:end]
+    if country != NO_COUNTRY:
+        return bool(lengths_m.sum() >= MIN_VISIT_LENGTH_M)
+    # Borders may cover land only.
+    is_over_water = route.ferry_mask | route.segments["is_bridge"] | route.segments["is_tunnel"]
+    is_enclosed = start > 0 and end < len(route.segments)
+    min_length_m = MAX_COASTLINE_GAP_M if is_enclosed else MIN_VISIT_LENGTH_M
+    return bool(lengths_m[~is_over_water[start:end]].sum() >= min_length_m)
 
 
 def list_countries(countries: CountryArray) -> list[str]:

@@ -17,7 +17,7 @@ from wayfill.routing.valhalla.query import EngineQuery
 
 MAX_ATTEMPT_COUNT = 7
 # Violations whose lengths differ by less than this count as equal, and the faster route wins.
-VIOLATION_RESOLUTION_M = 500
+VIOLATION_RESOLUTION_M = 100
 
 
 @dataclass(frozen=True)

@@ -1,6 +1,7 @@
 """Chooses the options to return, and labels them."""
 
 from collections.abc import Callable, Sequence
+from math import isclose
 
 import numpy as np
 
@@ -9,8 +10,11 @@ from wayfill.routing.route import Route
 from wayfill.routing.schemas.response import RouteLabel
 
 MAX_OPTION_COUNT = 3
-# Routes merge when their differing parts are below both limits.
+# Routes merge when their differing parts are short. Those parts may be longer if the routes are
+# equivalent in distance and duration, as two ways around a city block are.
 MAX_DUPLICATE_DIFFERENCE_SHARE = 0.05
+MAX_EQUIVALENT_DIFFERENCE_SHARE = 0.25
+EQUIVALENCE_TOLERANCE = 0.02
 MAX_DUPLICATE_DIFFERENCE_M = 5000
 MAX_ALTERNATIVE_DURATION_RATIO = 1.5
 
@@ -42,13 +46,26 @@ def merge_duplicates(candidates: Sequence[Candidate]) -> list[Candidate]:
     """Keep the fastest of each group of duplicates, ordered by duration."""
     distinct: list[Candidate] = []
     for candidate in sorted(candidates, key=LABEL_METRICS[RouteLabel.FASTEST]):
-        if not any(is_duplicate(candidate.route, kept.route) for kept in distinct):
+        if not any(is_duplicate(candidate, kept) for kept in distinct):
             distinct.append(candidate)
     return distinct
 
 
-def is_duplicate(first: Route, second: Route) -> bool:
-    tolerance_m = min(first.distance_m * MAX_DUPLICATE_DIFFERENCE_SHARE, MAX_DUPLICATE_DIFFERENCE_M)
+def is_duplicate(first: Candidate, second: Candidate) -> bool:
+    """A short detour that saves a whole toll is an option of its own."""
+    first_tolls, second_tolls = (
+        {(charge.item.kind, charge.item.country) for charge in each.charges if charge.is_payable}
+        for each in (first, second)
+    )
+    return first_tolls == second_tolls and is_same_path(first.route, second.route)
+
+
+def is_same_path(first: Route, second: Route) -> bool:
+    is_equivalent = isclose(
+        first.distance_m, second.distance_m, rel_tol=EQUIVALENCE_TOLERANCE
+    ) and isclose(first.duration_s, second.duration_s, rel_tol=EQUIVALENCE_TOLERANCE)
+    share = MAX_EQUIVALENT_DIFFERENCE_SHARE if is_equivalent else MAX_DUPLICATE_DIFFERENCE_SHARE
+    tolerance_m = min(first.distance_m * share, MAX_DUPLICATE_DIFFERENCE_M)
     return (
         measure_unshared_length_m(first, second) <= tolerance_m
         and measure_unshared_length_m(second, first) <= tolerance_m

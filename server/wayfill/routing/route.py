@@ -23,6 +23,7 @@ SEGMENT_DTYPE = np.dtype(
         ("use", np.uint8),
         ("is_toll", np.bool_),
         ("is_tunnel", np.bool_),
+        ("is_bridge", np.bool_),
         ("speed_limit_kmh", np.uint8),
     ]
 )

@@ -31,7 +31,7 @@ async def load_surroundings(
     if not is_motorised(request.profile):
         return [Surroundings(place_stations(route, []), [], {}) for route in routes]
     fuel_type = get_fuel_type(request.profile)
-    pieces = split_into_pieces([route.coordinates for route in routes])
+    pieces = split_into_pieces(routes)
     fuel_rows = await load_fuel_stations(connection, pieces, fuel_type)
     charger_rows = await load_chargers(connection, pieces, request.charger_filters)
     limits = await load_limits(connection, routes) if get_dimensions(request.profile) else {}

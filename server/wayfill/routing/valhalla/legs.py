@@ -22,6 +22,7 @@ def parse_leg(trip_leg: messages.TripLeg, directions_leg: messages.DirectionsLeg
                 edge.use,
                 edge.toll,
                 edge.tunnel,
+                edge.bridge,
                 edge.speed_limit,
             )
             for edge in edges

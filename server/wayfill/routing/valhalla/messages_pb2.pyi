@@ -254,7 +254,7 @@ class PathCost(_message.Message):
     def __init__(self, elapsed_cost: _Optional[_Union[PathCost.Cost, _Mapping]] = ...) -> None: ...
 
 class Edge(_message.Message):
-    __slots__ = ("road_class", "begin_heading", "end_heading", "end_shape_index", "use", "toll", "tunnel", "id", "way_id", "speed_limit", "turn_lanes")
+    __slots__ = ("road_class", "begin_heading", "end_heading", "end_shape_index", "use", "toll", "tunnel", "bridge", "id", "way_id", "speed_limit", "turn_lanes")
     ROAD_CLASS_FIELD_NUMBER: _ClassVar[int]
     BEGIN_HEADING_FIELD_NUMBER: _ClassVar[int]
     END_HEADING_FIELD_NUMBER: _ClassVar[int]
@@ -262,6 +262,7 @@ class Edge(_message.Message):
     USE_FIELD_NUMBER: _ClassVar[int]
     TOLL_FIELD_NUMBER: _ClassVar[int]
     TUNNEL_FIELD_NUMBER: _ClassVar[int]
+    BRIDGE_FIELD_NUMBER: _ClassVar[int]
     ID_FIELD_NUMBER: _ClassVar[int]
     WAY_ID_FIELD_NUMBER: _ClassVar[int]
     SPEED_LIMIT_FIELD_NUMBER: _ClassVar[int]
@@ -273,11 +274,12 @@ class Edge(_message.Message):
     use: Use
     toll: bool
     tunnel: bool
+    bridge: bool
     id: int
     way_id: int
     speed_limit: int
     turn_lanes: _containers.RepeatedCompositeFieldContainer[TurnLane]
-    def __init__(self, road_class: _Optional[_Union[RoadClass, str]] = ..., begin_heading: _Optional[int] = ..., end_heading: _Optional[int] = ..., end_shape_index: _Optional[int] = ..., use: _Optional[_Union[Use, str]] = ..., toll: _Optional[bool] = ..., tunnel: _Optional[bool] = ..., id: _Optional[int] = ..., way_id: _Optional[int] = ..., speed_limit: _Optional[int] = ..., turn_lanes: _Optional[_Iterable[_Union[TurnLane, _Mapping]]] = ...) -> None: ...
+    def __init__(self, road_class: _Optional[_Union[RoadClass, str]] = ..., begin_heading: _Optional[int] = ..., end_heading: _Optional[int] = ..., end_shape_index: _Optional[int] = ..., use: _Optional[_Union[Use, str]] = ..., toll: _Optional[bool] = ..., tunnel: _Optional[bool] = ..., bridge: _Optional[bool] = ..., id: _Optional[int] = ..., way_id: _Optional[int] = ..., speed_limit: _Optional[int] = ..., turn_lanes: _Optional[_Iterable[_Union[TurnLane, _Mapping]]] = ...) -> None: ...
 
 class IntersectingEdge(_message.Message):
     __slots__ = ("driveability",)
