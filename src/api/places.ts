@@ -76,11 +76,13 @@ function flattenPages({ pages }: InfiniteData<PlacePage<PlaceItem>>): PlaceItem[
   return [...new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item])).values()];
 }
 
+/** Pass `isVisible` false from a screen that is mounted but covered; it then makes no requests. */
 export function usePlaceList(
   source: PlaceSource,
   filters: object,
   { lat, lng }: LatLng,
   radiusKm: number,
+  isVisible = true,
 ): PlaceList {
   const keyPrefix = ['places', source.layer, 'list', { filters, radiusKm }];
   const closest = findClosestList(useQueryClient(), keyPrefix, { lat, lng }, radiusKm);
@@ -88,6 +90,7 @@ export function usePlaceList(
     queryKey: [...keyPrefix, { lat, lng }],
     queryFn: ({ pageParam, signal }) =>
       source.fetchPage({ lat, lng, radiusKm, cursor: pageParam }, filters, signal),
+    subscribed: isVisible,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     refetchInterval: ({ state }) => state.status === 'error' && !!closest && RECOVERY_INTERVAL_MS,
@@ -132,7 +135,12 @@ export interface PinsResult {
   isUnreachable: boolean;
 }
 
-export function useMapPins(source: PlaceSource, filters: object, area: MapArea | null): PinsResult {
+export function useMapPins(
+  source: PlaceSource,
+  filters: object,
+  area: MapArea | null,
+  isVisible: boolean,
+): PinsResult {
   const pinQuery = source.getPinQuery(filters);
   const keyPrefix = ['places', source.layer, 'pins', pinQuery];
   const queryClient = useQueryClient();
@@ -149,6 +157,7 @@ export function useMapPins(source: PlaceSource, filters: object, area: MapArea |
       );
     },
     enabled: area !== null,
+    subscribed: isVisible,
     refetchInterval: ({ state }) => state.status === 'error' && RECOVERY_INTERVAL_MS,
     meta: { persist: true },
   });

@@ -76,3 +76,18 @@ test('filters and the cached list survive an offline start at another position',
   await expect(page.getByText(/^Offline · updated/)).toBeVisible();
   await expect(page.getByTestId('place-row').first()).toBeVisible();
 });
+
+test('the list can be centred on a searched place', async ({ app }) => {
+  const { page } = app;
+  await app.open('/nearby', { position: POSITION });
+
+  await page.getByRole('button', { name: 'Search around another place' }).click();
+  await page.getByRole('textbox').or(page.getByRole('searchbox')).fill('Bregenz');
+  await page
+    .getByRole('button', { name: /^Bregenz/ })
+    .first()
+    .click();
+
+  await expect(page.getByRole('button', { name: 'Remove filter Bregenz' })).toBeVisible();
+  await expect(page.getByTestId('place-row').filter({ hasText: 'Bregenz' }).first()).toBeVisible();
+});

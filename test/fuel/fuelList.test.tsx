@@ -176,3 +176,14 @@ describe('states', () => {
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });
 });
+
+test('a covered list makes no requests while the position changes', async () => {
+  const { api, services } = await openList(createFuelApi([createFuelStation()]));
+  await press('tab', 'Map');
+  const requestCount = api.getRequests('/fuel').length;
+
+  act(() => services.location.setPosition({ ...TEST_POSITION, lat: TEST_POSITION.lat + 0.1 }));
+  await advanceTime(50);
+
+  expect(api.getRequests('/fuel')).toHaveLength(requestCount);
+});

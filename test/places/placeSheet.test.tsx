@@ -71,3 +71,13 @@ test('the address can be copied', async () => {
 
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith(station.address);
 });
+
+test('Navigate closes the sheet and opens the navigation', async () => {
+  const { app } = await renderApp({ url: '/nearby', api: createFuelApi([station]) });
+  await openStation();
+
+  await press('button', 'Navigate');
+
+  expect(app.getPathname()).toBe('/navigation');
+  expect(screen.queryByText(station.address)).toBeNull();
+});

@@ -1,6 +1,5 @@
 import { expect, test } from '../e2e/support';
 
-// Controls are found by test id or position, since the projects differ in language.
 const TAB_NEARBY = 1;
 
 test('Map Home', async ({ app }) => {
@@ -15,6 +14,10 @@ test('Map Home', async ({ app }) => {
 
   await app.moveMap({ lat: 47.62, lng: 9.38 }, 8.6);
   await app.takeScreenshot('map-clusters');
+
+  await app.rotate();
+  await app.moveMap({ lat: 47.665, lng: 9.178 }, 12);
+  await app.takeScreenshot('map-landscape');
 });
 
 test('Fuel List', async ({ app }) => {
@@ -50,7 +53,12 @@ test('offline and without location', async ({ app }) => {
   await page.getByRole('tab').nth(TAB_NEARBY).click();
   await app.takeScreenshot('fuel-list-location-denied');
 
+  await page.getByRole('button', { name: /^(Show on map|Auf der Karte anzeigen)$/ }).click();
+  await app.takeScreenshot('fuel-list-map');
+
   await app.goOffline();
+  await app.open('/nearby', { permission: 'denied' });
+  await app.takeScreenshot('fuel-list-offline');
   await app.open('/nearby', { permission: 'granted', position: { lat: 48.5, lng: 9 } });
   await app.takeScreenshot('fuel-list-error');
 });

@@ -6,12 +6,19 @@ import { Chip, ChipRow } from '@/components/ui';
 
 import type { PlaceCategory } from './types';
 
+interface FilterChipsProps {
+  category: PlaceCategory;
+  /** Chips that come first. */
+  children: ReactNode;
+}
+
 /** The category's quick filters, followed by one removable chip for each active filter. */
-export function FilterChips({ category }: { category: PlaceCategory }): ReactNode {
+export function FilterChips({ category, children }: FilterChipsProps): ReactNode {
   const { t } = useTranslation('map');
   const filters = category.useFilters();
   return (
     <ChipRow>
+      {children}
       {category.QuickFilters && <category.QuickFilters filters={filters} />}
       {category.getActiveFilters(filters).map(({ label, removal }) => (
         <Chip

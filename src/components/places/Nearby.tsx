@@ -1,6 +1,7 @@
 import List from 'lucide-react-native/icons/list';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapIcon from 'lucide-react-native/icons/map';
+import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { selectLayer } from '@/store/browseStore';
 import { usePlaceStore } from '@/store/placeStore';
 
 import { placeCategories, useSelectedCategory } from './categories';
+import { CenterChip, pickCenter } from './CenterChip';
 import { FilterButton } from './FilterButton';
 import { FilterChips } from './FilterChips';
 import { LocationPrompt } from './LocationPrompt';
@@ -33,22 +35,30 @@ export function Nearby(): ReactNode {
       title={t('common:tabs.nearby')}
       scroll={false}
       headerRight={
-        center && (
-          <View className="flex-row gap-2 pr-1">
-            <IconButton
-              icon={showsMap ? List : MapIcon}
-              label={t(showsMap ? 'list.showList' : 'list.showMap')}
-              variant="filled"
-              onPress={() => setShowsMap(!showsMap)}
-            />
-            <FilterButton
-              key={category.layer}
-              category={category}
-              center={center}
-              variant="filled"
-            />
-          </View>
-        )
+        <View className="flex-row gap-2 pr-1">
+          <IconButton
+            icon={Search}
+            label={t('list.chooseCenter')}
+            variant="filled"
+            onPress={pickCenter}
+          />
+          {center && (
+            <>
+              <IconButton
+                icon={showsMap ? List : MapIcon}
+                label={t(showsMap ? 'list.showList' : 'list.showMap')}
+                variant="filled"
+                onPress={() => setShowsMap(!showsMap)}
+              />
+              <FilterButton
+                key={category.layer}
+                category={category}
+                center={center}
+                variant="filled"
+              />
+            </>
+          )}
+        </View>
       }
     >
       {placeCategories.length > 1 && (
@@ -65,7 +75,9 @@ export function Nearby(): ReactNode {
         </View>
       )}
       <View key={category.layer} className="flex-1">
-        <FilterChips category={category} />
+        <FilterChips category={category}>
+          <CenterChip home={home} />
+        </FilterChips>
         {center && !chosenCenter && <LocationPrompt className="mx-4 mb-2" />}
         {center && <Results key={chosenCenter?.label} category={category} center={center} />}
         {!center && home.source === 'pending' && (

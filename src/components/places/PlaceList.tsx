@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -83,7 +84,7 @@ export function PlaceList({
   const bottomClearance = useBottomClearance();
   const filters = category.useFilters();
   const radiusKm = useRadiusKm(category);
-  const list = usePlaceList(category, filters, center, radiusKm);
+  const list = usePlaceList(category, filters, center, radiusKm, useIsFocused());
   const [isRefreshing, setIsRefreshing] = useState(false);
   useWatchedArea(useMemo(() => getBoundsAround(center, radiusKm * 1000), [center, radiusKm]));
 

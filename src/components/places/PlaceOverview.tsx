@@ -1,28 +1,37 @@
 import * as Clipboard from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, View } from 'react-native';
 
-import { IconButton, showErrorToast, showToast, Text } from '@/components/ui';
+import { AddStopButton } from '@/components/routing/AddStopButton';
+import { Button, IconButton, showErrorToast, showToast, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCoarsePosition } from '@/hooks/useLocation';
+import { useStartNavigation } from '@/hooks/useStartNavigation';
 import type { FavouriteTarget } from '@/store/favouritesStore';
+import { closePlace } from '@/store/placeStore';
 import { formatCoordinates, getDistanceM } from '@/utils/geo';
 
-/** The top of the place sheet: address, distance and actions. */
-export function PlaceOverview({
-  place,
-  address,
-}: {
+interface PlaceOverviewProps {
   place: FavouriteTarget;
   address?: string | null;
-}): ReactNode {
+}
+
+/** The top of the place sheet: address, distance and actions. */
+export function PlaceOverview({ place, address }: PlaceOverviewProps): ReactNode {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormatters();
+  const { navigateTo } = useStartNavigation();
   const position = useCoarsePosition(50);
   const coordinates = formatCoordinates(place);
+
+  function navigate(): void {
+    closePlace();
+    navigateTo(place);
+  }
 
   function copyAddress(): void {
     Clipboard.setStringAsync(address ?? coordinates).then(
@@ -52,6 +61,10 @@ export function PlaceOverview({
         </View>
         <IconButton icon={Copy} label={t('sheet.copy')} color="secondary" onPress={copyAddress} />
         <IconButton icon={Share2} label={t('sheet.share')} color="secondary" onPress={sharePlace} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button icon={Navigation} label={t('sheet.navigate')} className="grow" onPress={navigate} />
+        <AddStopButton place={place} className="grow" />
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Sheet } from '@/components/ui';
 import { closePlace, usePlaceStore } from '@/store/placeStore';
@@ -9,13 +10,21 @@ import { CategoryFavouriteButton, CategorySheetContent } from './CategorySheetCo
 import { FavouriteButton } from './FavouriteButton';
 import { PlaceOverview } from './PlaceOverview';
 
-export const PLACE_SHEET_HEIGHT_RATIO = 0.47;
-const SNAP_POINTS = [`${PLACE_SHEET_HEIGHT_RATIO * 100}%`, '100%'];
+const HEIGHT_RATIO = 0.47;
+/** Title, address and actions, for landscape and small screens. */
+const MIN_HEIGHT = 220;
+
+/** The height at which the sheet opens. */
+export function usePlaceSheetHeight(): number {
+  return Math.max(MIN_HEIGHT, Math.round(useWindowDimensions().height * HEIGHT_RATIO));
+}
 
 /** The one sheet for every place. It is rendered at the root and opened with `openPlace`. */
 export function PlaceSheet(): ReactNode {
   const place = usePlaceStore((state) => state.selectedPlace);
   const isOnMapHome = usePathname() === '/';
+  const height = usePlaceSheetHeight();
+  const snapPoints = useMemo(() => [height, '100%'], [height]);
   if (!place) return null;
 
   const category = findCategory(place.targetType);
@@ -31,7 +40,7 @@ export function PlaceSheet(): ReactNode {
           <FavouriteButton target={place} />
         )
       }
-      snapPoints={category && SNAP_POINTS}
+      snapPoints={category && snapPoints}
       modal={!isOnMapHome}
     >
       {category ? (

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { useMapPins, type PinsResult } from '@/api/places';
@@ -24,7 +25,7 @@ export function usePlacesMap(
 ): PlacesMap {
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [area, setArea] = useState<MapArea | null>(null);
-  const result = useMapPins(category, filters, area);
+  const result = useMapPins(category, filters, area, useIsFocused());
   const overlays = usePlaceOverlays(category, result.pins, (center) =>
     moveCamera({ center, zoom: (viewport?.zoom ?? 0) + CLUSTER_ZOOM_STEP }),
   );
