@@ -43,9 +43,9 @@ export function useRequestLocation(): () => Promise<LocationPermission> {
   const { location } = useServices();
   return useCallback(async () => {
     const current = await location.getPermission();
-    if (current === 'blocked' || (current === 'granted' && !useLocationStore.getState().position)) {
-      await location.openSettings();
-    }
+    const { position, isLocating } = useLocationStore.getState();
+    const isSwitchedOff = current === 'granted' && !position && !isLocating;
+    if (current === 'blocked' || isSwitchedOff) await location.openSettings();
     const permission = current === 'blocked' ? current : await location.requestPermission();
     setLocationPermission(permission);
     return permission;

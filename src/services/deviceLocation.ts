@@ -36,8 +36,14 @@ export const deviceLocation: LocationService = {
     const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS });
     if (lastKnown) onPosition(toPosition(lastKnown));
     const subscription = await Location.watchPositionAsync(
-      // A distance interval of 0 also reports the speed dropping to 0 at a standstill.
-      { accuracy: Location.Accuracy.High, timeInterval: 2000, distanceInterval: 0 },
+      {
+        accuracy: Location.Accuracy.High,
+        timeInterval: 2000,
+        // An interval of 0 also reports the speed dropping to 0 at a standstill.
+        distanceInterval: 0,
+        // Android's dialog pauses the app, and resuming restarts the watch, which would reopen it.
+        mayShowUserSettingsDialog: false,
+      },
       (location) => onPosition(toPosition(location)),
     );
     return () => subscription.remove();

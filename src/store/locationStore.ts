@@ -6,7 +6,7 @@ export interface LocationState {
   permission: LocationPermission;
   /** The latest foreground position; null until the first one and while access is denied. */
   position: Position | null;
-  /** True from launch until a position arrives, access is denied or the wait times out. */
+  /** True from launch or a grant until a position arrives, access is denied or time runs out. */
   isLocating: boolean;
 }
 
@@ -18,7 +18,9 @@ export const useLocationStore = create<LocationState>()(() => ({
 }));
 
 export function setLocationPermission(permission: LocationPermission): void {
-  useLocationStore.setState(
-    permission === 'granted' ? { permission } : { permission, position: null, isLocating: false },
-  );
+  if (permission !== 'granted') {
+    useLocationStore.setState({ permission, position: null, isLocating: false });
+  } else if (useLocationStore.getState().permission !== 'granted') {
+    useLocationStore.setState({ permission, isLocating: true });
+  }
 }

@@ -8,9 +8,10 @@ import type { OverlayLayer } from '@/services/mapView';
 import { palettes, type ColorName, type Theme } from '@/theme';
 
 const SELECTED_SCALE = 1.25;
+const IS_SELECTED: ExpressionSpecification = ['==', ['get', 'isSelected'], true];
 
 function scaleIfSelected(size: number): ExpressionSpecification {
-  return ['case', ['get', 'isSelected'], size * SELECTED_SCALE, size];
+  return ['case', IS_SELECTED, size * SELECTED_SCALE, size];
 }
 
 /** Draws features whose properties are a PinStyle and `isSelected`. */
@@ -25,7 +26,7 @@ export function createPinLayers({ colors }: Theme): OverlayLayer[] {
     'text-size': scaleIfSelected(14),
     'text-offset': [0, -1.57],
     'text-padding': 0,
-    'symbol-sort-key': ['case', ['get', 'isSelected'], -1e6, ['coalesce', ['get', 'rank'], 0]],
+    'symbol-sort-key': ['case', IS_SELECTED, -1e6, ['coalesce', ['get', 'rank'], 0]],
   };
   return [
     {
