@@ -1,5 +1,6 @@
 """Evaluates OSM `opening_hours` expressions in the place's own time zone."""
 
+import re
 from datetime import date, datetime, time, timedelta
 from functools import lru_cache
 from zoneinfo import ZoneInfo
@@ -13,6 +14,8 @@ from wayfill.opening_hours.time_zones import get_zone_country
 MAX_LOOKAHEAD_DAYS = 31
 CACHE_SIZE = 20_000
 UNKNOWN_STATUS = OpenStatus(state=OpenState.UNKNOWN, next_change_at=None)
+
+_COMMENT = re.compile(r'\s*(open|closed|off|unknown)?\s*("[^"]*")')
 
 
 def get_open_status(expression: str | None, time_zone: str, now: datetime) -> OpenStatus:
@@ -37,6 +40,10 @@ def get_weekly_hours(
 @lru_cache(maxsize=CACHE_SIZE)
 def _parse_schedule(expression: str, time_zone: str) -> OpeningHours | None:
     """The schedule works on naive local times, so that it is free of daylight-saving gaps."""
+    # The specification reads a comment without a state as unknown; the library reads it as open.
+    expression = _COMMENT.sub(
+        lambda match: f" {match[1] or 'unknown'} {match[2]}", expression
+    ).strip()
     if not opening_hours.validate(expression):
         return None
     try:
