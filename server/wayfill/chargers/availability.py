@@ -1,6 +1,6 @@
 """Counts a station's charge points and decides which statuses are still current."""
 
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -25,9 +25,6 @@ class StatusClock:
     def expires_at(self) -> datetime | None:
         return self.imported_at and self.imported_at + MAX_IMPORT_AGE
 
-    def has_current_status(self, points: Sequence[StoredChargePoint]) -> bool:
-        return any(self.get_status(point) is not ConnectorStatus.UNKNOWN for point in points)
-
     def get_status(self, point: StoredChargePoint) -> ConnectorStatus:
         """Return the point's status, or UNKNOWN if the status or its import is outdated."""
         if "status" not in point or self.imported_at is None:
@@ -51,12 +48,18 @@ def summarize_points(
     points: Sequence[StoredChargePoint], filters: ChargerFilters, clock: StatusClock
 ) -> PointSummary:
     """Summarise the points that have a connector matching `filters`."""
-    counts = dict.fromkeys(ConnectorStatus, 0)
+    counts: defaultdict[ConnectorStatus, int] = defaultdict(int)
     max_power_kw = 0.0
+    has_current_status = False
+    is_filtered = filters.has_connector_filter
     for point in points:
-        connectors = list(filter(filters.matches_connector, point["connectors"]))
-        if connectors or not filters.has_connector_filter:
-            counts[clock.get_status(point)] += point["quantity"]
+        status = clock.get_status(point)
+        has_current_status |= status is not ConnectorStatus.UNKNOWN
+        connectors = point["connectors"]
+        if is_filtered:
+            connectors = list(filter(filters.matches_connector, connectors))
+        if connectors or not is_filtered:
+            counts[status] += point["quantity"]
         for connector in connectors:
             max_power_kw = max(max_power_kw, connector["power_kw"] or 0)
 
@@ -69,13 +72,13 @@ def summarize_points(
         point_count=point_count,
         available_count=available_count if is_known else None,
         is_out_of_order=0 < point_count == counts[ConnectorStatus.OUT_OF_ORDER],
-        status_expires_at=clock.expires_at if clock.has_current_status(points) else None,
+        status_expires_at=clock.expires_at if has_current_status else None,
     )
 
 
 def group_connectors(points: Sequence[StoredChargePoint], clock: StatusClock) -> list[Connector]:
     """Return one entry per plug type, power and status, the highest power first."""
-    quantities: Counter[tuple[float, PlugType, ConnectorStatus]] = Counter()
+    quantities: defaultdict[tuple[float, PlugType, ConnectorStatus], int] = defaultdict(int)
     for point in points:
         status = clock.get_status(point)
         # A socket and a cable of the same type at one point still charge one vehicle.

@@ -1,7 +1,7 @@
 """The charger filters, shared by the list, the map and the stations along a route."""
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, cast, or_
+from sqlalchemy import ColumnElement, and_, cast, false, func, or_
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from wayfill.chargers.filter_tokens import build_token_query
@@ -38,10 +38,20 @@ class ChargerFilters(ApiModel):
 
 def build_charger_conditions(filters: ChargerFilters) -> list[ColumnElement[bool]]:
     """Return the WHERE conditions on `ChargeStation` for `filters`."""
-    return [*build_exact_conditions(filters), *build_index_conditions(filters)]
+    query = build_token_query(
+        filters.plug_type, filters.min_power_kw, filters.payment_method, filters.operator_keys
+    )
+    if not query:
+        return []
+    return [
+        ChargeStation.filter_tokens.bool_op("@@")(cast(query, TSQUERY)),
+        # Opaque to the planner, which would otherwise count each filter's selectivity twice.
+        func.coalesce(and_(*build_exact_conditions(filters)), false()),
+    ]
 
 
 def build_exact_conditions(filters: ChargerFilters) -> list[ColumnElement[bool]]:
+    """Return the rules themselves, without the tokens that let the index test them."""
     conditions: list[ColumnElement[bool]] = []
     if filters.has_connector_filter:
         # Power is tested per plug type, so one connector has to satisfy both filters.
@@ -52,11 +62,3 @@ def build_exact_conditions(filters: ChargerFilters) -> list[ColumnElement[bool]]
     if filters.operator:
         conditions.append(ChargeStation.operator_key.in_(filters.operator_keys))
     return conditions
-
-
-def build_index_conditions(filters: ChargerFilters) -> list[ColumnElement[bool]]:
-    """Return conditions that the exact ones imply and that the spatial index can test."""
-    query = build_token_query(
-        filters.plug_type, filters.min_power_kw, filters.payment_method, filters.operator_keys
-    )
-    return [ChargeStation.filter_tokens.bool_op("@@")(cast(query, TSQUERY))] if query else []

@@ -3,7 +3,7 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, Double, Row, Select, false, func, select, tuple_
+from sqlalchemy import ColumnElement, Double, Row, Select, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from wayfill.chargers import schemas
@@ -16,7 +16,8 @@ from wayfill.feeds.models import DataSource
 from wayfill.opening_hours.service import get_open_status, get_weekly_hours
 from wayfill.opening_hours.time_zones import find_time_zone
 from wayfill.pagination import decode_cursor, encode_cursor
-from wayfill.schemas import ApiModel, Position, ShortText
+from wayfill.schemas import ApiModel, ShortText
+from wayfill.spatial_index import build_box_condition, build_geography_point
 
 MAX_TOTAL_COUNT = 200
 MAX_OPERATORS = 50
@@ -68,10 +69,12 @@ def build_summary(
 async def find_nearby_stations(
     connection: AsyncConnection, query: schemas.ChargerListQuery, now: datetime
 ) -> schemas.ChargeStationPage:
-    origin = _build_point(query)
+    origin = build_geography_point(query.lat, query.lng)
+    radius_m = query.radius_km * 1000
     distance_m = _measure_distance(origin)
     conditions = [
-        func.ST_DWithin(ChargeStation.location, origin, query.radius_km * 1000, false()),
+        build_box_condition(ChargeStation.location, origin, radius_m),
+        distance_m <= radius_m,
         *build_charger_conditions(query),
     ]
     statement = _STATIONS.add_columns(distance_m.label("distance_m")).where(*conditions)
@@ -134,7 +137,7 @@ async def find_operators(
     """Search all operators, or list the nearby ones. Those with most stations nearby come first."""
     nearest = (
         select(ChargeStation.operator_key)
-        .order_by(_measure_distance(_build_point(query)))
+        .order_by(_measure_distance(build_geography_point(query.lat, query.lng)))
         .limit(NEARBY_OPERATOR_STATIONS)
         .subquery()
     )
@@ -157,10 +160,6 @@ async def find_operators(
     )
     rows = await connection.execute(statement)
     return schemas.ChargerOperatorList.model_validate({"items": rows.mappings().all()})
-
-
-def _build_point(position: Position) -> ColumnElement[Any]:
-    return func.geography(func.ST_Point(position.lng, position.lat))
 
 
 def _measure_distance(origin: ColumnElement[Any]) -> ColumnElement[float]:

@@ -20,8 +20,8 @@ class PlaceFilter:
     conditions: Sequence[ColumnElement[bool]]
     parameters: dict[str, Any] = field(default_factory=dict)
     """Values of the conditions' named parameters."""
-    index_conditions: Sequence[ColumnElement[bool]] = ()
-    """Implied by `conditions`; they only speed up reading the places."""
+    grid_conditions: Sequence[ColumnElement[bool]] | None = None
+    """The same rules for the grid, if `conditions` test a column that only serves an index."""
 
 
 class PinLayer[FiltersT, PinT](ABC):

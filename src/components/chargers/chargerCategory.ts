@@ -70,7 +70,7 @@ export const chargerCategory: PlaceCategory<
   icon: EvCharger,
   color: 'charger',
   markerImage: 'marker-charger',
-  radiusOptionsKm: [5, 10, 25, 50, 100],
+  radiusOptionsKm: [10, 25, 50, 100],
   defaultRadiusKm: 25,
   getTexts: () => ({ name: i18n.t('chargers:name'), emptyTitle: i18n.t('chargers:emptyTitle') }),
   getPlaceName: (place) =>

@@ -7,7 +7,11 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from wayfill.chargers.availability import StatusClock, summarize_points
-from wayfill.chargers.filters import ChargerFilters, build_exact_conditions, build_index_conditions
+from wayfill.chargers.filters import (
+    ChargerFilters,
+    build_charger_conditions,
+    build_exact_conditions,
+)
 from wayfill.chargers.models import ChargeStation
 from wayfill.chargers.schemas import ChargerAvailability
 from wayfill.chargers.service import SOURCE_IMPORTED_AT, STATION_TITLE
@@ -43,7 +47,7 @@ class ChargerLayer(PinLayer[ChargerFilters, ChargerPin]):
         now: datetime,
     ) -> PlaceFilter:
         return PlaceFilter(
-            build_exact_conditions(filters), index_conditions=build_index_conditions(filters)
+            build_charger_conditions(filters), grid_conditions=build_exact_conditions(filters)
         )
 
     def select_pins(self, filters: ChargerFilters) -> PinSelect:
