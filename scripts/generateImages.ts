@@ -36,10 +36,11 @@ function drawAppIcon(cornerRadius: number): string {
     <rect width="100" height="100" rx="${cornerRadius}" fill="url(#fill)"/>${drawMark(WHITE, 0.84)}`;
 }
 
-/** A label pill whose pointer ends at the bottom centre of a 64 × 38 box. */
-function drawPill(color: string): string {
+/** A label pill whose pointer ends at the bottom centre of a `width` × 38 box. */
+function drawPill(color: string, width: number): string {
+  const [center, right] = [width / 2, width - 16];
   return `<path filter="url(#shadow)" fill="${color}" stroke="${WHITE}" stroke-width="1.5" stroke-linejoin="round"
-    d="M16 3H48A13 13 0 0 1 48 29H37L32 34.5 27 29H16A13 13 0 0 1 16 3Z"/>`;
+    d="M16 3H${right}A13 13 0 0 1 ${right} 29H${center + 5}L${center} 34.5 ${center - 5} 29H16A13 13 0 0 1 16 3Z"/>`;
 }
 
 function drawIcon(iconName: string): string {
@@ -59,16 +60,17 @@ writePng('icon', [100, 100], 10.24, drawAppIcon(0));
 writePng('adaptive-icon', [100, 100], 10.24, drawMark(WHITE, 0.6));
 writePng('splash', [100, 100], 5.12, drawAppIcon(23));
 
-const pillColors = {
-  low: colors.priceLow,
-  mid: colors.priceMid,
-  high: colors.priceHigh,
-  muted: colors.secondary,
-  tint: colors.tint,
-  charger: colors.charger,
+const pills: Record<string, [color: string, width: number]> = {
+  low: [colors.priceLow, 64],
+  mid: [colors.priceMid, 64],
+  high: [colors.priceHigh, 64],
+  muted: [colors.secondary, 64],
+  tint: [colors.tint, 64],
+  charger: [colors.charger, 74],
+  'charger-muted': [colors.secondary, 74],
 };
-for (const [name, color] of Object.entries(pillColors)) {
-  writePng(`map/pill-${name}`, [64, 38], MAP_PIXEL_RATIO, drawPill(color));
+for (const [name, [color, width]] of Object.entries(pills)) {
+  writePng(`map/pill-${name}`, [width, 38], MAP_PIXEL_RATIO, drawPill(color, width));
 }
 
 const markers: Record<string, [color: string, iconName: string]> = {

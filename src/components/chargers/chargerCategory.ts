@@ -29,7 +29,7 @@ function getPinStyle(pin: ChargerPin, { formatNumber }: Formatters, now: number)
   const rank = (isUnavailable ? UNAVAILABLE_RANK : 0) - (pin.maxPowerKw ?? 0);
   if (pin.maxPowerKw === null) return { image: 'marker-charger', color, rank };
   return {
-    image: isUnavailable ? 'pill-muted' : 'pill-charger',
+    image: isUnavailable ? 'pill-charger-muted' : 'pill-charger',
     label: i18n.t('chargers:power', {
       power: formatNumber(pin.maxPowerKw, pin.maxPowerKw < 10 ? 1 : 0),
     }),

@@ -4,6 +4,7 @@ import markerClub from '../../../assets/map/marker-club.png';
 import markerDestination from '../../../assets/map/marker-destination.png';
 import markerFuel from '../../../assets/map/marker-fuel.png';
 import markerPitch from '../../../assets/map/marker-pitch.png';
+import pillChargerMuted from '../../../assets/map/pill-charger-muted.png';
 import pillCharger from '../../../assets/map/pill-charger.png';
 import pillHigh from '../../../assets/map/pill-high.png';
 import pillLow from '../../../assets/map/pill-low.png';
@@ -24,6 +25,7 @@ export const mapImages = {
   'marker-fuel': markerFuel,
   'marker-pitch': markerPitch,
   'pill-charger': pillCharger,
+  'pill-charger-muted': pillChargerMuted,
   'pill-high': pillHigh,
   'pill-low': pillLow,
   'pill-mid': pillMid,
