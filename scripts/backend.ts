@@ -28,10 +28,10 @@ export interface Backend {
  * If they cannot start, the backend prints the cause and this process exits with status 1.
  */
 export async function startBackend(mode: 'development' | 'test'): Promise<Backend> {
-  const { OSM_EXTRACT } = process.env;
+  const extractPath = process.env.OSM_EXTRACT;
   const child = spawn(findServerProgram('python'), ['-m', 'dev.stack', mode], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, OSM_EXTRACT: OSM_EXTRACT && path.resolve(OSM_EXTRACT) },
+    env: { ...process.env, OSM_EXTRACT: extractPath && path.resolve(extractPath) },
     stdio: ['pipe', 'pipe', 'inherit'],
     // Ctrl-C must not interrupt the clean-up, which starts when stdin closes.
     detached: true,

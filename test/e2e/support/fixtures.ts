@@ -33,6 +33,7 @@ export const test = base.extend<AppOptions & AppFixtures>({
   fontScale: [1, { option: true }],
   expectedErrors: [null, { option: true }],
   // Relative URLs of the `request` fixture address the API.
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
   baseURL: async ({}, provide) => provide(getStack().apiUrl),
   app: async ({ page, fontScale, expectedErrors }, provide) =>
     provideApp(page, { fontScale, expectedErrors }, provide),

@@ -82,7 +82,7 @@ def build_geography() -> Geography:
     upper_lake = _build_shore(UPPER_LAKE_SHORE, random).difference(islands)
     lower_lake = _build_shore(LOWER_LAKE_SHORE, random).difference(islands)
     lakes = upper_lake.union(lower_lake)
-    seerhein = build_spline(parse_points(SEERHEIN)).buffer(65)
+    (seerhein,) = list_polygons(build_spline(parse_points(SEERHEIN)).buffer(65))
     countries = _build_countries()
 
     features: list[Feature] = [Area(seerhein, {"natural": "water", "water": "river"})]
