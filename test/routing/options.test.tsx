@@ -3,10 +3,12 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { ApiError, NetworkError } from '@/api/errors';
 import { buildRouteRequest } from '@/components/routing/routeRequest';
 import type { RouteCalculation, RouteOption } from '@/services/routing';
+import { useNavigationStore } from '@/store/navigationStore';
 import { useRecentsStore } from '@/store/recentsStore';
 import { loadDraft } from '@/store/routeDraftStore';
 
 import { createCalculation, createFakeRouting, createRouteOption } from '../fakes/fakeRouting';
+import { createOption } from '../guidance/fixtures';
 import { getMapProps, renderApp } from '../renderApp';
 import { pressControl, TRIP_STOPS } from './support';
 
@@ -146,4 +148,15 @@ test('offline, calculation says that it needs a connection and can be retried', 
 
   expect(screen.getByText('Fastest')).toBeOnTheScreen();
   expect(useRecentsStore.getState().routes).toHaveLength(1);
+});
+
+test('Start navigates along the selected option', async () => {
+  const route = createOption(TRIP_STOPS, [], { id: 'option-2', durationS: 3000 });
+  await renderOptions({ options: [createRouteOption(), route] });
+
+  await pressControl('tab', /50 min/);
+  await pressControl('button', 'Start');
+
+  expect(screen).toHavePathname('/navigation');
+  expect(JSON.stringify(useNavigationStore.getState().guidance)).toContain('option-2');
 });

@@ -12,7 +12,7 @@ from wayfill.search.nearby import reverse_geocode
 from wayfill.search.ranking import RankedCandidate, rank_candidates
 from wayfill.search.results import build_coordinates_result, build_result
 from wayfill.search.schemas import SearchQuery, SearchResult
-from wayfill.search.tokens import Token, add_corrections, parse_tokens
+from wayfill.search.tokens import MIN_CORRECTED_PREFIX_LENGTH, Token, add_corrections, parse_tokens
 
 MAX_SCORE_GAP = 0.75
 DUPLICATE_DISTANCE_M = 200
@@ -39,7 +39,8 @@ async def _find_ranked_candidates(
 ) -> list[RankedCandidate]:
     candidates = await find_candidates(connection, tokens, origin)
     ranked = rank_candidates(candidates, tokens)
-    if ranked and ranked[0].is_exact:
+    is_short = sum(len(token.prefix) for token in tokens) < MIN_CORRECTED_PREFIX_LENGTH
+    if ranked and (ranked[0].is_exact or is_short):
         return ranked
 
     tokens = await add_corrections(connection, tokens)

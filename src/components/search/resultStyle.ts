@@ -6,6 +6,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Castle from 'lucide-react-native/icons/castle';
 import Church from 'lucide-react-native/icons/church';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import EvCharger from 'lucide-react-native/icons/ev-charger';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -20,7 +21,6 @@ import Tent from 'lucide-react-native/icons/tent';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import Trees from 'lucide-react-native/icons/trees';
 import Utensils from 'lucide-react-native/icons/utensils';
-import Zap from 'lucide-react-native/icons/zap';
 
 import type { SearchResult } from '@/services/routing';
 import type { ColorName } from '@/theme';
@@ -33,7 +33,7 @@ const kindStyles = {
   SIGHT: { group: 'sights', icon: Camera, color: 'priceMid' },
   AMENITY: { group: 'amenities', icon: MapPin, color: 'secondary' },
   FUEL: { group: 'fuel', icon: Fuel, color: 'tint' },
-  CHARGER: { group: 'chargers', icon: Zap, color: 'charger' },
+  CHARGER: { group: 'chargers', icon: EvCharger, color: 'charger' },
   CAMPSITE: { group: 'campsites', icon: Tent, color: 'camping' },
   CLUB_SITE: { group: 'clubSites', icon: Shield, color: 'club' },
 } as const satisfies Record<SearchResult['kind'], ResultStyle & { group: string }>;

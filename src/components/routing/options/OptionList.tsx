@@ -8,9 +8,6 @@ import { OptionDetails } from './OptionDetails';
 import { OptionSummary } from './OptionSummary';
 import { RouteNotices } from './RouteNotices';
 
-/** How much of the previous card stays in view when the list scrolls to the selected one. */
-const SCROLL_MARGIN = 56;
-
 interface OptionListProps {
   calculation: RouteCalculation;
   request: RouteRequest;
@@ -32,7 +29,8 @@ export function OptionList({
   function revealCard(optionId: string, { nativeEvent }: LayoutChangeEvent): void {
     if (optionId !== selectedId || optionId === revealedId.current) return;
     revealedId.current = optionId;
-    scrollRef.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - SCROLL_MARGIN) });
+    // The notices above the first card stay in view with it.
+    scrollRef.current?.scrollTo({ y: optionId === options[0]?.id ? 0 : nativeEvent.layout.y });
   }
 
   return (

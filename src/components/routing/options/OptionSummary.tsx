@@ -10,19 +10,15 @@ import { Badge, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { RouteOption } from '@/services/routing';
 
+import { formatCost } from './formatCost';
+
 /** The head of an option card: duration, distance, total cost and badges. */
 export function OptionSummary({ option }: { option: RouteOption }): ReactNode {
   const { t } = useTranslation('routing');
-  const { formatDuration, formatDistance, formatMoney } = useFormatters();
+  const { formatDuration, formatDistance } = useFormatters();
   const { labels, totalCost, tollCost, hasUnknownToll, warnings } = option;
   const isMotorised = option.energy !== null;
   const hasTollToPay = tollCost > 0 || hasUnknownToll;
-
-  function formatCost(amountEur: number, isLowerBound: boolean): string {
-    return isLowerBound
-      ? t('cost.from', { price: formatMoney(amountEur) })
-      : formatMoney(amountEur);
-  }
 
   const tollLabel =
     tollCost > 0

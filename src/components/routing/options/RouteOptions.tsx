@@ -1,11 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Navigation from 'lucide-react-native/icons/navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRouteCalculation } from '@/api/routes';
-import { goBack, IconButton, SkeletonList, Text } from '@/components/ui';
+import { Button, goBack, IconButton, SkeletonList, Text } from '@/components/ui';
+import { useStartNavigation } from '@/hooks/useStartNavigation';
 import type { RouteOption, RouteRequest } from '@/services/routing';
 import { addRecentRoute } from '@/store/recentsStore';
 import { radii } from '@/theme';
@@ -13,6 +15,7 @@ import { playSelectionHaptic } from '@/utils/haptics';
 
 import { describeOrigin } from '../describeOrigin';
 import { OptionList } from './OptionList';
+import { OptionStrip } from './OptionStrip';
 import { RouteError } from './RouteError';
 import { RouteOptionsMap } from './RouteOptionsMap';
 import { SaveRouteButton } from './SaveRouteButton';
@@ -25,6 +28,7 @@ export function RouteOptions({ request }: { request: RouteRequest }): ReactNode 
   const { t } = useTranslation(['routing', 'common']);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const { startRoute } = useStartNavigation();
   const { data: calculation, error, isFetching, refetch } = useRouteCalculation(request);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const options = calculation?.options ?? NO_OPTIONS;
@@ -87,6 +91,9 @@ export function RouteOptions({ request }: { request: RouteRequest }): ReactNode 
             {describeOrigin(request)}
           </Text>
         </View>
+        {selectedOption && options.length > 1 && (
+          <OptionStrip options={options} selectedId={selectedOption.id} onSelect={selectOption} />
+        )}
         {calculation && selectedOption ? (
           <OptionList
             calculation={calculation}
@@ -108,6 +115,13 @@ export function RouteOptions({ request }: { request: RouteRequest }): ReactNode 
           style={{ paddingBottom: insets.bottom + 12 }}
         >
           <SaveRouteButton request={request} />
+          <Button
+            icon={Navigation}
+            label={t('options.start')}
+            className="flex-1"
+            disabled={!selectedOption}
+            onPress={() => selectedOption && startRoute(selectedOption, request)}
+          />
         </View>
       </View>
     </View>

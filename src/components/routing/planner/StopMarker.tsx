@@ -22,7 +22,7 @@ export function StopMarker({ index, stopCount }: { index: number; stopCount: num
       <RailDots isVisible={!isFirst} />
       <View className="h-7 w-7 items-center justify-center">
         {isFirst && <View className="h-4 w-4 rounded-full border-[3.5px] border-route" />}
-        {isLast && <Icon icon={MapPin} color="error" />}
+        {isLast && <Icon icon={MapPin} color="tint" />}
         {!isFirst && !isLast && (
           <View className="h-5 w-5 items-center justify-center rounded-full bg-text">
             <Text variant="caption" weight="bold" color="card" allowFontScaling={false}>
