@@ -36,8 +36,9 @@ export function schedulePrompt(state: GuidanceState): GuidanceState {
 
   const step = state.route.steps[stepIndex]!;
   const distanceM = Math.max(0, step.distanceM - state.progressM);
-  // The first fix has no meaningful speed, and a silent start looks like a failure.
-  const stage = findDueStage(distanceM, motion.speedMps) ?? (prompt ? null : 'far');
+  // A silent start looks like a failure, so the first prompt does not wait to be due.
+  const firstStage = distanceM <= getTriggerDistanceM('far', motion.speedMps) ? 'near' : 'far';
+  const stage = findDueStage(distanceM, motion.speedMps) ?? (prompt ? null : firstStage);
   if (stage === null) return state;
   if (step.stop) {
     // Reaching a stop has its own announcement, and a skipped stop has none.

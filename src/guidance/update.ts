@@ -15,6 +15,10 @@ const STEP_PASSED_M = 8;
 /** Position noise up to this distance does not move a stationary vehicle forward. */
 const STANDSTILL_DRIFT_M = 25;
 
+function isOffRouteConfirmed({ offRouteSince }: GuidanceState, motion: Motion): boolean {
+  return offRouteSince !== null && motion.timestamp - offRouteSince >= OFF_ROUTE_DURATION_MS;
+}
+
 function matchFix(state: GuidanceState, motion: Motion): number | null {
   const { route, confirmedProgressM, lastMatch } = state;
   if (state.status === 'ACTIVE') {
@@ -25,8 +29,8 @@ function matchFix(state: GuidanceState, motion: Motion): number | null {
         distanceM - confirmedProgressM < STANDSTILL_DRIFT_M;
       return isDrift ? confirmedProgressM : Math.max(confirmedProgressM, distanceM);
     }
-    // Only the first fix after a start or a resume may lie anywhere on the leg.
-    if (state.motion) return null;
+    // The whole leg is searched only for the first fix, and in place of a reroute.
+    if (state.motion && !isOffRouteConfirmed(state, motion)) return null;
   }
   if (!isAccurate(motion)) return null;
   const leg = getCurrentLeg(state);
@@ -65,8 +69,8 @@ function applyMiss(state: GuidanceState, motion: Motion): GuidanceState {
   const next = { ...state, now: motion.timestamp, motion, isEstimated: false };
   if (isApproachingRoute(state, motion)) return { ...next, status: 'ACTIVE', offRouteSince: null };
   const offRouteSince = state.offRouteSince ?? motion.timestamp;
-  const isConfirmed = motion.timestamp - offRouteSince >= OFF_ROUTE_DURATION_MS;
-  return { ...next, offRouteSince, status: isConfirmed ? 'REROUTING' : state.status };
+  const status = isOffRouteConfirmed(state, motion) ? 'REROUTING' : state.status;
+  return { ...next, offRouteSince, status };
 }
 
 function updateStep(state: GuidanceState): GuidanceState {

@@ -43,6 +43,13 @@ test('an outlier on a later part of the route does not advance the step', () => 
   expect(holdPosition(state, [200, 500], 1).stepIndex).toBe(1);
 });
 
+test('cutting off a loop continues on the route after 5 s, without a reroute', () => {
+  // prettier-ignore
+  const states = recordDrive(startGuidance(CROSSING), [[0, 0], [0, 400], [-200, 400]]);
+  expect(removeRepeats(states.map(({ status }) => status))).toEqual(['ACTIVE']);
+  expect(states.at(-1)?.stepIndex).toBe(4);
+});
+
 test('a missed turn does not advance the step', () => {
   // prettier-ignore
   const state = drivePath(startGuidance(CROSSING), [[0, 0], [0, 800]]);

@@ -179,14 +179,20 @@ describe('speech', () => {
     await session.drive([0, 0], [0, 1000], [3000, 1000]);
     expect(session.listSpokenTexts()).toEqual([
       'Instruction DEPART 0. In 500 metres: You will reach your stop.',
-      'In 400 metres: You will reach your stop.',
+      'You have reached your stop: Stop 1.',
+      'In 400 metres: Alert RIGHT 2.',
+      'Instruction RIGHT 2.',
+      'Continue for 3 kilometres.',
+      'In one kilometre: Alert ARRIVE 3.',
+      'In 400 metres: Alert ARRIVE 3.',
+      'Instruction ARRIVE 3.',
     ]);
   });
 
   test('uses the language and units of the settings', async () => {
     updateSettings({ language: 'de', units: 'imperial' });
     await session.startRoute();
-    await session.holdPosition([0, 450], 1);
+    await session.drive([0, 450], [0, 460]);
     expect(session.services.speech.speak).toHaveBeenCalledWith(
       expect.stringContaining('In 0,3 Meilen: Alert RIGHT 1.'),
       expect.stringMatching(/^de/),

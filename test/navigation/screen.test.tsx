@@ -1,10 +1,11 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { renderHook } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { NetworkError } from '@/api/errors';
 import type { MapOverlay } from '@/services/mapView';
-import { useFavouritesStore } from '@/store/favouritesStore';
+import { useFavourites } from '@/store/favouritesStore';
 import { NO_SESSION, useNavigationStore } from '@/store/navigationStore';
 import { useSavedSessionStore } from '@/store/savedSessionStore';
 
@@ -135,7 +136,7 @@ describe('arrival', () => {
   test('the destination can be saved as a favourite', async () => {
     await arrive();
     await pressButton('Save as favourite');
-    expect(useFavouritesStore.getState().favourites).toMatchObject([{ label: 'Destination', targetType: 'ADDRESS' }]);
+    expect(renderHook(useFavourites).result.current).toMatchObject([{ label: 'Destination', targetType: 'ADDRESS' }]);
   });
 
   test('a sight nearby is navigated to on foot', async () => {

@@ -13,6 +13,7 @@ import { getErrorMessage } from '@/i18n/errorMessages';
 import { getStopName } from '@/navigation/stopName';
 import { useNavigationController } from '@/navigation/useNavigationController';
 import { type FavouriteTarget, setFavourite, useIsFavourite } from '@/store/favouritesStore';
+import { formatCoordinates } from '@/utils/geo';
 
 const MAX_SIGHT_COUNT = 3;
 /** A closer sight is the destination itself. */
@@ -57,7 +58,7 @@ function SightList({ destination }: { destination: Stop }): ReactNode {
 export function ArrivalSheet({ destination }: { destination: Stop }): ReactNode {
   const { t } = useTranslation(['navigation', 'common']);
   const controller = useNavigationController();
-  const { lat, lng, targetType = 'ADDRESS', targetId = `${lat},${lng}` } = destination;
+  const { lat, lng, targetType = 'ADDRESS', targetId = formatCoordinates(destination) } = destination;
   const favourite: FavouriteTarget = {
     targetType,
     targetId,

@@ -9,6 +9,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RouteNotices } from '@/components/routing/options/RouteNotices';
 import { Icon, IconButton, Text } from '@/components/ui';
 import { hasLostSignal } from '@/guidance/progress';
 import type { Stop } from '@/guidance/route';
@@ -23,33 +24,15 @@ interface FloatingNoticeProps {
   icon: LucideIcon;
   color?: ColorName;
   message: string;
-  onDismiss?: () => void;
 }
 
-export function FloatingNotice({
-  icon,
-  color = 'secondary',
-  message,
-  onDismiss,
-}: FloatingNoticeProps): ReactNode {
-  const { t } = useTranslation();
+export function FloatingNotice({ icon, color = 'secondary', message }: FloatingNoticeProps): ReactNode {
   return (
-    <View
-      role="alert"
-      className="min-h-11 max-w-full flex-row items-center rounded-card bg-card pl-3"
-      style={floatingShadow}
-    >
+    <View role="alert" className="min-h-11 max-w-full flex-row items-center gap-2 rounded-card bg-card py-2 pl-3 pr-3.5" style={floatingShadow}>
       <Icon icon={icon} color={color} size={20} />
-      <Text
-        variant="footnote"
-        weight="medium"
-        className={`shrink py-2 pl-2 ${onDismiss ? '' : 'pr-3.5'}`}
-      >
+      <Text variant="footnote" weight="medium" className="shrink">
         {message}
       </Text>
-      {onDismiss && (
-        <IconButton icon={X} label={t('actions.close')} color="secondary" onPress={onDismiss} />
-      )}
     </View>
   );
 }
@@ -66,7 +49,7 @@ function useRecentStop(completedStop: Stop | null): Stop | null {
 
 /** What the driver should know about the signal, the connection and the route. */
 export function GuidanceNotices({ guidance }: { guidance: GuidanceState }): ReactNode {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation(['navigation', 'common']);
   const recentStop = useRecentStop(guidance.completedStop);
   const routeNotices = useNavigationStore((state) => state.notices);
   const { failure } = guidance.reroute;
@@ -97,12 +80,12 @@ export function GuidanceNotices({ guidance }: { guidance: GuidanceState }): Reac
         />
       )}
       {routeNotices.length > 0 && (
-        <FloatingNotice
-          icon={TriangleAlert}
-          color="priceMid"
-          message={routeNotices.map((notice) => notice.code).join('\n')}
-          onDismiss={dismissRouteNotices}
-        />
+        <View className="flex-row items-center self-stretch rounded-card bg-card py-1 pl-1" style={floatingShadow}>
+          <View role="alert" className="flex-1 gap-1">
+            <RouteNotices notices={routeNotices} stops={[...guidance.route.stops]} />
+          </View>
+          <IconButton icon={X} label={t('common:actions.close')} color="secondary" onPress={dismissRouteNotices} />
+        </View>
       )}
     </View>
   );

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Schemas } from '@/api/client';
+import { PowerText } from '@/components/chargers/PowerText';
+import { getStationName } from '@/components/fuel/stationName';
 import { EmptyState, Icon, Notice, Section, Sheet, showToast, Text } from '@/components/ui';
 import type { GuidanceState } from '@/guidance/state';
 import { canAddStop } from '@/guidance/stops';
@@ -18,17 +20,8 @@ const MAX_STATION_COUNT = 12;
 type Station = Schemas['FuelStationAlongRoute'] | Schemas['ChargerAlongRoute'];
 
 function StationFigure({ station }: { station: Station }): ReactNode {
-  const { formatAge, formatNumber, formatPumpPrice } = useFormatters();
-  if ('maxPowerKw' in station) {
-    if (station.maxPowerKw === null) return null;
-    return (
-      <Text
-        variant="title3"
-        color="charger"
-        tabular
-      >{`${formatNumber(station.maxPowerKw, 0)} kW`}</Text>
-    );
-  }
+  const { formatAge, formatPumpPrice } = useFormatters();
+  if ('maxPowerKw' in station) return <PowerText powerKw={station.maxPowerKw} />;
   const { price, priceUpdatedAt, isPriceStale } = station;
   if (price === null) return null;
   return (
@@ -57,8 +50,9 @@ function StationList({ guidance, stations, onAdded }: StationsAheadProps): React
   const controller = useNavigationController();
 
   function addStation(station: Station): void {
-    controller.addStop({ ...station, label: station.name ?? '' }, station.distanceAlongM);
-    showToast(t('stations.added', { name: station.name }));
+    const name = getStationName(station);
+    controller.addStop({ ...station, label: name }, station.distanceAlongM);
+    showToast(t('stations.added', { name }));
     onAdded();
   }
 
@@ -68,13 +62,14 @@ function StationList({ guidance, stations, onAdded }: StationsAheadProps): React
         <Pressable
           key={station.id}
           role="button"
+          testID="station-ahead"
           accessibilityHint={t('stations.hint')}
           className="min-h-16 flex-row items-center gap-3 px-4 py-2 active:opacity-60"
           onPress={() => addStation(station)}
         >
           <View className="flex-1">
             <Text variant="headline" numberOfLines={1}>
-              {station.name}
+              {getStationName(station)}
             </Text>
             <Text variant="footnote" color="secondary" tabular>
               {t('stations.distance', {
