@@ -23,10 +23,37 @@ const CLEAN_APPROACH_M = 100;
 
 /** What the receiver does with a fix. The pattern repeats along the route. */
 const disturbance = fc.oneof(
-  { weight: 40, arbitrary: fc.record({ kind: fc.constant('noise'), offsetM: fc.nat(15), bearingDeg: fc.nat(359) }) },
-  { weight: 2, arbitrary: fc.record({ kind: fc.constant('inaccurate'), offsetM: fc.integer({ min: 250, max: 900 }), bearingDeg: fc.nat(359) }) },
-  { weight: 1, arbitrary: fc.record({ kind: fc.constant('outlier'), offsetM: fc.integer({ min: 250, max: 900 }), bearingDeg: fc.nat(359) }) },
-  { weight: 1, arbitrary: fc.record({ kind: fc.constant('dropout'), durationS: fc.integer({ min: 2, max: 45 }) }) },
+  {
+    weight: 40,
+    arbitrary: fc.record({
+      kind: fc.constant('noise'),
+      offsetM: fc.nat(15),
+      bearingDeg: fc.nat(359),
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      kind: fc.constant('inaccurate'),
+      offsetM: fc.integer({ min: 250, max: 900 }),
+      bearingDeg: fc.nat(359),
+    }),
+  },
+  {
+    weight: 1,
+    arbitrary: fc.record({
+      kind: fc.constant('outlier'),
+      offsetM: fc.integer({ min: 250, max: 900 }),
+      bearingDeg: fc.nat(359),
+    }),
+  },
+  {
+    weight: 1,
+    arbitrary: fc.record({
+      kind: fc.constant('dropout'),
+      durationS: fc.integer({ min: 2, max: 45 }),
+    }),
+  },
 );
 const scenario = fc.record({
   speedMps: fc.integer({ min: 8, max: 36 }),
@@ -36,7 +63,9 @@ type Scenario = typeof scenario extends fc.Arbitrary<infer Value> ? Value : neve
 
 async function calculateRoute(request: APIRequestContext, towns: string[]) {
   const stops = towns.map((label) => ({ label, ...getTownPosition(label) }));
-  const response = await request.post('/routes/calculate', { data: { stops, profile: { type: 'CAR' }, singleOption: true } });
+  const response = await request.post('/routes/calculate', {
+    data: { stops, profile: { type: 'CAR' }, singleOption: true },
+  });
   await expect(response).toBeOK();
   return buildGuidanceRoute((await response.json()).options[0], stops);
 }
@@ -48,7 +77,11 @@ function simulateDrive(route: GuidanceRoute, { speedMps, disturbances }: Scenari
   let dropoutEndS = 0;
   let wasClean = false;
 
-  for (let timeS = 0; timeS * speedMps < lengthM + speedMps && state.status !== 'ARRIVED'; timeS++) {
+  for (
+    let timeS = 0;
+    timeS * speedMps < lengthM + speedMps && state.status !== 'ARRIVED';
+    timeS++
+  ) {
     const trueProgressM = Math.min(lengthM, timeS * speedMps);
     const fix = { ...createFixAt(route, trueProgressM, speedMps), timestamp: (timeS + 1) * 1000 };
     const isApproaching = lengthM - trueProgressM < CLEAN_APPROACH_M;
@@ -62,8 +95,17 @@ function simulateDrive(route: GuidanceRoute, { speedMps, disturbances }: Scenari
       if (timeS >= dropoutEndS && event.kind === 'dropout') dropoutEndS = timeS + event.durationS;
       state = updateTime(state, fix.timestamp);
     } else {
-      const [lng, lat] = createRuler(fix).destination([fix.lng, fix.lat], event.offsetM, event.bearingDeg);
-      state = updateLocation(state, { ...fix, lat, lng, accuracyM: event.kind === 'inaccurate' ? event.offsetM : 10 });
+      const [lng, lat] = createRuler(fix).destination(
+        [fix.lng, fix.lat],
+        event.offsetM,
+        event.bearingDeg,
+      );
+      state = updateLocation(state, {
+        ...fix,
+        lat,
+        lng,
+        accuracyM: event.kind === 'inaccurate' ? event.offsetM : 10,
+      });
       isClean = event.kind === 'noise';
     }
     wasClean = isClean;

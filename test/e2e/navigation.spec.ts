@@ -1,7 +1,13 @@
 import { getLineLength, getPointAt } from '@/guidance/routeLine';
 
 import { expect, getTownPosition, test, type App } from './support';
-import { createOffRouteFix, driveAlong, navigateToPlace, sendFixes, waitForRoute } from './support/navigation';
+import {
+  createOffRouteFix,
+  driveAlong,
+  navigateToPlace,
+  sendFixes,
+  waitForRoute,
+} from './support/navigation';
 import { calculateRoutes, chooseStop } from './support/planner';
 
 async function startNavigation(app: App) {
@@ -11,7 +17,9 @@ async function startNavigation(app: App) {
 
 const listSpokenTexts = (app: App) => app.page.evaluate<string[]>('wayfill.spokenTexts');
 
-test('acceptance check 7: 6 s at 100 m off the route shows Rerouting and a new maneuver', async ({ app }) => {
+test('acceptance check 7: 6 s at 100 m off the route shows Rerouting and a new maneuver', async ({
+  app,
+}) => {
   const { page } = app;
   const route = await startNavigation(app);
   await driveAlong(page, route, 0, 3000);

@@ -65,17 +65,29 @@ describe('rerouting', () => {
     });
     await leaveRoute();
     await session.holdPosition([100, 200], 95);
-    const delaysS = requestTimes.slice(1).map((time, index) => (time - requestTimes[index]!) / 1000);
+    const delaysS = requestTimes
+      .slice(1)
+      .map((time, index) => (time - requestTimes[index]!) / 1000);
     expect(delaysS).toEqual([2, 4, 8, 16, 30, 30]);
   });
 
   test('offline, the old route stays and guidance resumes on rejoining it', async () => {
     session.calculateRoutes.mockRejectedValue(new NetworkError());
     await leaveRoute();
-    expect(getGuidance()).toMatchObject({ status: 'REROUTING', route: { option: { id: 'route' } }, reroute: { failure: 'offline' } });
+    expect(getGuidance()).toMatchObject({
+      status: 'REROUTING',
+      route: { option: { id: 'route' } },
+      reroute: { failure: 'offline' },
+    });
     await session.drive([100, 200], [100, 1000], [200, 1000]);
-    expect(getGuidance()).toMatchObject({ status: 'ACTIVE', stepIndex: 2, reroute: { failure: null } });
-    expect(session.listSpokenTexts().filter((text) => text.includes('No connection'))).toHaveLength(1);
+    expect(getGuidance()).toMatchObject({
+      status: 'ACTIVE',
+      stepIndex: 2,
+      reroute: { failure: null },
+    });
+    expect(session.listSpokenTexts().filter((text) => text.includes('No connection'))).toHaveLength(
+      1,
+    );
   });
 
   test('drops a response that arrives after cancelling, also in a new session', async () => {
@@ -85,7 +97,10 @@ describe('rerouting', () => {
     session.deferResponse();
     await leaveRoute();
     await respond();
-    expect(getGuidance()).toMatchObject({ status: 'REROUTING', route: { option: { id: 'route' } } });
+    expect(getGuidance()).toMatchObject({
+      status: 'REROUTING',
+      route: { option: { id: 'route' } },
+    });
   });
 
   test('drops a response that arrives after rejoining the route', async () => {
@@ -105,7 +120,10 @@ describe('start and end', () => {
 
   test('quick navigation calculates a route from the first fix', async () => {
     await navigateFromOrigin();
-    expect(session.calculateRoutes.mock.calls[0]![0].stops).toMatchObject([toLatLng([0, 0]), { label: 'Harbour' }]);
+    expect(session.calculateRoutes.mock.calls[0]![0].stops).toMatchObject([
+      toLatLng([0, 0]),
+      { label: 'Harbour' },
+    ]);
     expect(getGuidance().status).toBe('ACTIVE');
   });
 

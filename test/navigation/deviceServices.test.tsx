@@ -32,7 +32,9 @@ test('the background task delivers positions without any screen', async () => {
   await deviceTracking.start(onPosition, { title: 'Title', body: 'Body' });
   await runTask(taskBody);
   await deviceTracking.stop();
-  expect(onPosition).toHaveBeenCalledWith(expect.objectContaining({ lat: 47.66, headingDeg: null }));
+  expect(onPosition).toHaveBeenCalledWith(
+    expect.objectContaining({ lat: 47.66, headingDeg: null }),
+  );
 });
 
 test('a task that outlived its session stops itself', async () => {
@@ -44,9 +46,13 @@ test('speech holds a background playback session until the last utterance ends',
   deviceSpeech.speak('First', 'en-GB');
   deviceSpeech.speak('Second', 'en-GB');
   await flushPromises();
-  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true, shouldPlayInBackground: true }));
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: true, shouldPlayInBackground: true }),
+  );
 
-  const [first, second] = jest.mocked(Speech.speak).mock.calls.map(([, options]) => options!.onDone as () => void);
+  const [first, second] = jest
+    .mocked(Speech.speak)
+    .mock.calls.map(([, options]) => options!.onDone as () => void);
   first!();
   await flushPromises();
   expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(true);

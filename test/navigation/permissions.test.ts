@@ -32,7 +32,11 @@ test('the Android manifest requests only the permissions that the app uses', () 
 });
 
 test('the iOS plist explains only the permissions that the app uses', () => {
-  expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription')).sort()).toEqual([
+  expect(
+    Object.keys(infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+  ).toEqual([
     // The development client adds this key, and a build phase that removes it from releases.
     'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',

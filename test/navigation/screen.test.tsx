@@ -12,7 +12,13 @@ import { useSavedSessionStore } from '@/store/savedSessionStore';
 import { createSearchResult } from '../fakes/fakeRouting';
 import { toLatLng, type Offset } from '../guidance/fixtures';
 import { advanceTime, getMapProps, renderApp } from '../renderApp';
-import { createSessionHarness, getGuidance, PREFERENCES, ROUTE, ROUTE_WITH_STOP } from './sessionHarness';
+import {
+  createSessionHarness,
+  getGuidance,
+  PREFERENCES,
+  ROUTE,
+  ROUTE_WITH_STOP,
+} from './sessionHarness';
 
 let session: ReturnType<typeof createSessionHarness>;
 
@@ -45,7 +51,8 @@ test('shows the maneuver, the remaining trip, the speed and the limit', async ()
 
 test('location updates do not send the whole route to the map again', async () => {
   await openNavigation();
-  const getRouteData = () => getMapProps().overlays.find(({ id }: MapOverlay) => id === 'navigation-route').data;
+  const getRouteData = () =>
+    getMapProps().overlays.find(({ id }: MapOverlay) => id === 'navigation-route').data;
   const initialData = getRouteData();
   await drive([0, 0], [0, 1000], [1500, 1000]);
   expect(getRouteData()).toBe(initialData);
@@ -90,11 +97,20 @@ test('one tap skips the next stop', async () => {
 
 describe('stations ahead', () => {
   const createStation = (name: string, y: number) => ({
-    id: name, name, operator: null, ...toLatLng([40, y]), distanceAlongM: y, distanceFromRouteM: 40, legIndex: 0,
+    id: name,
+    name,
+    operator: null,
+    ...toLatLng([40, y]),
+    distanceAlongM: y,
+    distanceFromRouteM: 40,
+    legIndex: 0,
   });
   const price = { price: 1.759, priceUpdatedAt: null, isPriceStale: false };
   const stations = {
-    fuelStations: [{ ...createStation('Passed', 50), ...price }, { ...createStation('Seetank', 800), ...price }],
+    fuelStations: [
+      { ...createStation('Passed', 50), ...price },
+      { ...createStation('Seetank', 800), ...price },
+    ],
     chargers: [{ ...createStation('Ladepark', 900), maxPowerKw: 150, usageCost: null }],
   };
 
@@ -108,7 +124,11 @@ describe('stations ahead', () => {
   });
 
   test('an electric vehicle gets chargers', async () => {
-    await openNavigation([ROUTE, stations as never, { ...PREFERENCES, profile: { type: 'CAR', fuelType: 'ELECTRIC' } }]);
+    await openNavigation([
+      ROUTE,
+      stations as never,
+      { ...PREFERENCES, profile: { type: 'CAR', fuelType: 'ELECTRIC' } },
+    ]);
     await pressButton('Chargers ahead');
     expect(screen.getByRole('button', { name: /Ladepark/ })).toHaveTextContent(/150\skW/);
   });
@@ -127,7 +147,12 @@ describe('arrival', () => {
     // prettier-ignore
     await openNavigation([[[0, 0], [0, 200]]]);
     session.services.routing.findSights.mockResolvedValue([
-      createSearchResult({ kind: 'SIGHT', name: 'Münster', distanceM: 400, ...toLatLng([400, 200]) }),
+      createSearchResult({
+        kind: 'SIGHT',
+        name: 'Münster',
+        distanceM: 400,
+        ...toLatLng([400, 200]),
+      }),
     ]);
     await drive([0, 0], [0, 200]);
     await advanceTime(50);
@@ -136,14 +161,19 @@ describe('arrival', () => {
   test('the destination can be saved as a favourite', async () => {
     await arrive();
     await pressButton('Save as favourite');
-    expect(renderHook(useFavourites).result.current).toMatchObject([{ label: 'Destination', targetType: 'ADDRESS' }]);
+    expect(renderHook(useFavourites).result.current).toMatchObject([
+      { label: 'Destination', targetType: 'ADDRESS' },
+    ]);
   });
 
   test('a sight nearby is navigated to on foot', async () => {
     await arrive();
     await pressButton(/Münster/);
     await act(() => session.holdPosition([0, 200], 1));
-    expect(session.calculateRoutes.mock.calls[0]![0]).toMatchObject({ profile: { type: 'PEDESTRIAN' }, stops: [{}, { label: 'Münster' }] });
+    expect(session.calculateRoutes.mock.calls[0]![0]).toMatchObject({
+      profile: { type: 'PEDESTRIAN' },
+      stops: [{}, { label: 'Münster' }],
+    });
     expect(screen.getByTestId('next-maneuver')).toHaveTextContent(/Münster/);
   });
 });

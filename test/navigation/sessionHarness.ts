@@ -7,7 +7,14 @@ import { useNavigationStore, type RoutePreferences } from '@/store/navigationSto
 
 import { createCalculation } from '../fakes/fakeRouting';
 import type { createFakeServices } from '../fakes/fakeServices';
-import { createFix, createFixes, createOption, createRoute, type Offset, type Vertex } from '../guidance/fixtures';
+import {
+  createFix,
+  createFixes,
+  createOption,
+  createRoute,
+  type Offset,
+  type Vertex,
+} from '../guidance/fixtures';
 
 export const PREFERENCES: RoutePreferences = {
   profile: { type: 'MOTORHOME', fuelType: 'DIESEL', heightM: 3.2 },
@@ -25,7 +32,9 @@ export const ROUTE_WITH_STOP: Vertex[] = [[0, 0], [0, 500, 'STOP'], ...ROUTE.sli
 
 /** Answers with straight lines between the requested stops. */
 export function calculateDirectRoute({ stops }: RouteCalculationRequest) {
-  const maneuvers = stops.map((_, index) => (index > 0 && index < stops.length - 1 ? ('STOP' as const) : undefined));
+  const maneuvers = stops.map((_, index) =>
+    index > 0 && index < stops.length - 1 ? ('STOP' as const) : undefined,
+  );
   const points = stops.map(({ lat, lng }) => ({ lat, lng }));
   return createCalculation({ options: [createOption(points, maneuvers, { id: 'direct' })] });
 }
@@ -61,7 +70,8 @@ export function createSessionHarness(services: ReturnType<typeof createFakeServi
     deferResponse() {
       let respond = () => {};
       calculateRoutes.mockImplementationOnce(
-        (request) => new Promise((resolve) => (respond = () => resolve(calculateDirectRoute(request)))),
+        (request) =>
+          new Promise((resolve) => (respond = () => resolve(calculateDirectRoute(request)))),
       );
       return async () => {
         respond();

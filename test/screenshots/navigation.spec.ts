@@ -1,7 +1,14 @@
 import { getLineLength } from '@/guidance/routeLine';
 
 import { expect, getTownPosition, test } from '../e2e/support';
-import { createFixAt, createOffRouteFix, driveAlong, navigateToPlace, sendFixes, waitForRoute } from '../e2e/support/navigation';
+import {
+  createFixAt,
+  createOffRouteFix,
+  driveAlong,
+  navigateToPlace,
+  sendFixes,
+  waitForRoute,
+} from '../e2e/support/navigation';
 import { chooseSearchResult } from '../e2e/support/planner';
 import { getStrings } from './strings';
 
@@ -84,14 +91,20 @@ test('startup', async ({ app, locale }) => {
   const { navigation } = getStrings(locale);
   await app.open('/search', { permission: 'blocked' });
   await chooseSearchResult(page, 'Meersburg');
-  await page.getByRole('dialog').getByRole('button', { name: /^Navig/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Navig/ })
+    .click();
   await expect(page.getByText(navigation.startup.noPermission.title)).toBeVisible();
   await app.takeScreenshot('navigation-no-permission');
 
   await page.route('**/routes/calculate', () => {});
   await app.open('/search', { permission: 'granted' });
   await chooseSearchResult(page, 'Meersburg');
-  await page.getByRole('dialog').getByRole('button', { name: /^Navig/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Navig/ })
+    .click();
   await expect(page.getByText(navigation.startup.calculating)).toBeVisible();
   await app.takeScreenshot('navigation-calculating', { isLoading: true });
 });

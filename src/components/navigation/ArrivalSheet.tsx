@@ -58,7 +58,12 @@ function SightList({ destination }: { destination: Stop }): ReactNode {
 export function ArrivalSheet({ destination }: { destination: Stop }): ReactNode {
   const { t } = useTranslation(['navigation', 'common']);
   const controller = useNavigationController();
-  const { lat, lng, targetType = 'ADDRESS', targetId = formatCoordinates(destination) } = destination;
+  const {
+    lat,
+    lng,
+    targetType = 'ADDRESS',
+    targetId = formatCoordinates(destination),
+  } = destination;
   const favourite: FavouriteTarget = {
     targetType,
     targetId,

@@ -26,9 +26,17 @@ interface FloatingNoticeProps {
   message: string;
 }
 
-export function FloatingNotice({ icon, color = 'secondary', message }: FloatingNoticeProps): ReactNode {
+export function FloatingNotice({
+  icon,
+  color = 'secondary',
+  message,
+}: FloatingNoticeProps): ReactNode {
   return (
-    <View role="alert" className="min-h-11 max-w-full flex-row items-center gap-2 rounded-card bg-card py-2 pl-3 pr-3.5" style={floatingShadow}>
+    <View
+      role="alert"
+      className="min-h-11 max-w-full flex-row items-center gap-2 rounded-card bg-card py-2 pl-3 pr-3.5"
+      style={floatingShadow}
+    >
       <Icon icon={icon} color={color} size={20} />
       <Text variant="footnote" weight="medium" className="shrink">
         {message}
@@ -80,11 +88,19 @@ export function GuidanceNotices({ guidance }: { guidance: GuidanceState }): Reac
         />
       )}
       {routeNotices.length > 0 && (
-        <View className="flex-row items-center self-stretch rounded-card bg-card py-1 pl-1" style={floatingShadow}>
+        <View
+          className="flex-row items-center self-stretch rounded-card bg-card py-1 pl-1"
+          style={floatingShadow}
+        >
           <View role="alert" className="flex-1 gap-1">
             <RouteNotices notices={routeNotices} stops={[...guidance.route.stops]} />
           </View>
-          <IconButton icon={X} label={t('common:actions.close')} color="secondary" onPress={dismissRouteNotices} />
+          <IconButton
+            icon={X}
+            label={t('common:actions.close')}
+            color="secondary"
+            onPress={dismissRouteNotices}
+          />
         </View>
       )}
     </View>

@@ -16,7 +16,8 @@ declare global {
 /** Resolves to the first option of the next route that the app requests. */
 export async function waitForRoute(page: Page): Promise<GuidanceRoute> {
   const response = await page.waitForResponse(
-    (candidate) => candidate.url().endsWith('/routes/calculate') && candidate.request().method() === 'POST',
+    (candidate) =>
+      candidate.url().endsWith('/routes/calculate') && candidate.request().method() === 'POST',
   );
   const { options } = await response.json();
   return buildGuidanceRoute(options[0], response.request().postDataJSON().stops);
@@ -26,12 +27,19 @@ export async function waitForRoute(page: Page): Promise<GuidanceRoute> {
 export async function navigateToPlace(page: Page, name: string): Promise<GuidanceRoute> {
   await chooseSearchResult(page, name);
   const route = waitForRoute(page);
-  await page.getByRole('dialog').getByRole('button', { name: /^Navig/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Navig/ })
+    .click();
   await expect(page.getByTestId('next-maneuver')).toBeVisible();
   return route;
 }
 
-export function createFixAt({ line }: GuidanceRoute, distanceM: number, speedMps: number): UntimedFix {
+export function createFixAt(
+  { line }: GuidanceRoute,
+  distanceM: number,
+  speedMps: number,
+): UntimedFix {
   const headingDeg = getBearingBetween(line, distanceM - 5, distanceM + 5);
   return { ...getPointAt(line, distanceM), accuracyM: 5, speedMps, headingDeg };
 }
@@ -40,7 +48,11 @@ export function createFixAt({ line }: GuidanceRoute, distanceM: number, speedMps
  * Delivers `fixes` at once, with timestamps one second apart. The last one is repeated each
  * second until the next call, unless `losesSignal` is set.
  */
-export async function sendFixes(page: Page, fixes: UntimedFix[], losesSignal = false): Promise<void> {
+export async function sendFixes(
+  page: Page,
+  fixes: UntimedFix[],
+  losesSignal = false,
+): Promise<void> {
   await page.evaluate(
     ({ fixes, losesSignal }) => {
       const receiver = (globalThis.simulatedReceiver ??= { timestamp: 0 });
@@ -56,13 +68,29 @@ export async function sendFixes(page: Page, fixes: UntimedFix[], losesSignal = f
   );
 }
 
-export async function driveAlong(page: Page, route: GuidanceRoute, fromM: number, toM: number, speedMps = 14): Promise<void> {
-  const distancesM = Array.from({ length: Math.ceil((toM - fromM) / speedMps) }, (_, index) => fromM + index * speedMps);
-  await sendFixes(page, [...distancesM, toM].map((distanceM) => createFixAt(route, distanceM, speedMps)));
+export async function driveAlong(
+  page: Page,
+  route: GuidanceRoute,
+  fromM: number,
+  toM: number,
+  speedMps = 14,
+): Promise<void> {
+  const distancesM = Array.from(
+    { length: Math.ceil((toM - fromM) / speedMps) },
+    (_, index) => fromM + index * speedMps,
+  );
+  await sendFixes(
+    page,
+    [...distancesM, toM].map((distanceM) => createFixAt(route, distanceM, speedMps)),
+  );
 }
 
 /** A fix `offsetM` to the right of the route. */
-export function createOffRouteFix(route: GuidanceRoute, distanceM: number, offsetM: number): UntimedFix {
+export function createOffRouteFix(
+  route: GuidanceRoute,
+  distanceM: number,
+  offsetM: number,
+): UntimedFix {
   const fix = createFixAt(route, distanceM, 10);
   const headingDeg = (fix.headingDeg! + 90) % 360;
   const [lng, lat] = createRuler(fix).destination([fix.lng, fix.lat], offsetM, headingDeg);
