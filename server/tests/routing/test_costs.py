@@ -8,6 +8,7 @@ import shapely
 
 from dev.demo import landmarks
 from dev.demo.importing import format_csv, import_demo_text
+from tests.support.chargers import build_evse, build_location
 from tests.support.routing import DIESEL_CAR, calculate_routes
 from wayfill.tolls.service import replace_tariffs
 from wayfill.tolls.tariffs import Tariff
@@ -139,3 +140,21 @@ def test_a_crowded_route_lists_a_hundred_stations_with_the_cheapest(client, impo
 
     assert (option["fuelStationCount"], len(option["fuelStations"])) == (150, 100)
     assert min(station["price"] for station in option["fuelStations"]) == 1.851
+
+
+def test_chargers_along_the_route_follow_the_filters(client, feed_importer):
+    lat, lng = TRIP.start
+    feed_importer.import_documents(
+        "ocpi",
+        [
+            build_location("fast", build_evse(("CCS", 150), ("CHADEMO", 200)), lat=lat, lng=lng),
+            build_location("slow", build_evse(("CCS", 50)), lat=lat + 0.005, lng=lng),
+            build_location("distant", lat=FAR_POSITION[0], lng=FAR_POSITION[1]),
+        ],
+    )
+
+    unfiltered = calculate_fastest(client)
+    filtered = calculate_fastest(client, chargerFilters={"minPowerKw": 100, "plugType": ["CCS"]})
+
+    assert unfiltered["chargerCount"] == 2
+    assert [(each["name"], each["maxPowerKw"]) for each in filtered["chargers"]] == [("fast", 150)]

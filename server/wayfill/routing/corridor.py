@@ -19,7 +19,8 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute
 
-from wayfill.routing.geometry import EARTH_RADIUS_M, FloatArray, IndexArray
+from wayfill.geometry import EARTH_RADIUS_M
+from wayfill.routing.geometry import FloatArray, IndexArray
 from wayfill.routing.route import Route
 
 CORRIDOR_RADIUS_M = 2000

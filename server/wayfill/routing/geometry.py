@@ -3,11 +3,12 @@
 import numpy as np
 from numpy.typing import NDArray
 
+from wayfill.geometry import EARTH_RADIUS_M
+
 type FloatArray = NDArray[np.float64]
 type IndexArray = NDArray[np.intp]
 type Mask = NDArray[np.bool_]
 
-EARTH_RADIUS_M = 6_371_008.8
 POLYLINE_SCALE = 1e6
 # An encoded polyline stores each value in 5-bit chunks, least significant first.
 CHUNK_BITS = 5
