@@ -85,11 +85,10 @@ def compute_price(station: DemoStation, fuel_type: str, changed_at: datetime) ->
 
 
 def load_fuel_prices(connection: Connection, now: datetime) -> None:
-    import_demo_text(connection, "fuel-csv", format_csv(generate_price_rows(now, timedelta())), now)
+    """Import the current prices, with a few stations reporting a change at `now`.
 
-
-def change_fuel_prices(connection: Connection, now: datetime) -> None:
-    """Have a few stations report new prices now, so that live updates can be watched."""
+    The changes show live updates, and make each file newer than the last, as the importer demands.
+    """
     random = Random(now.isoformat())
     station_ids = [station.id for station in list_priced_stations() if not station.is_stale]
     changes = {

@@ -1,7 +1,7 @@
 """What loads the demo data. Each step takes a connection and the current time."""
 
 from dev.demo.chargers import load_charger_listings, load_charger_statuses
-from dev.demo.fuel import change_fuel_prices, load_fuel_benefits, load_fuel_prices
+from dev.demo.fuel import load_fuel_benefits, load_fuel_prices
 from dev.demo.importing import load_extract
 from dev.demo.members import load_members
 
@@ -15,5 +15,5 @@ INITIAL_STEPS = (
 STARTUP_STEPS = (load_fuel_prices, load_members, load_charger_statuses)
 """Run at every start, for data that is relative to the current time. Keep them fast."""
 
-PERIODIC_STEPS = (change_fuel_prices, load_charger_statuses)
+PERIODIC_STEPS = (load_fuel_prices, load_charger_statuses)
 """Run repeatedly while `npm run dev` runs, and never during tests."""

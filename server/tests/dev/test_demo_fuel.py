@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import text
 
-from dev.demo.fuel import change_fuel_prices, generate_price_rows, load_fuel_prices
+from dev.demo.fuel import generate_price_rows, load_fuel_prices
 
 NOW = datetime(2027, 3, 28, 1, 30, tzinfo=UTC)
 
@@ -23,13 +23,13 @@ def test_prices_are_fresh_except_at_a_few_stations():
     assert sum(age > timedelta(hours=24) for age in ages.values()) == 6
 
 
-def test_periodic_step_changes_some_prices(engine):
+def test_loading_again_changes_some_prices(engine):
     query = text("SELECT station_id, fuel_type, price FROM fuel_prices")
     with engine.begin() as connection:
         load_fuel_prices(connection, NOW)
         previous_prices = set(connection.execute(query))
 
-        change_fuel_prices(connection, NOW + timedelta(seconds=20))
+        load_fuel_prices(connection, NOW + timedelta(seconds=20))
 
         prices = set(connection.execute(query))
     assert len(prices) == len(previous_prices)
