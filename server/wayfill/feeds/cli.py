@@ -8,9 +8,10 @@ from contextlib import contextmanager
 from typing import Annotated
 
 import typer
+from psycopg.errors import UndefinedTable
 from rich.console import Console
 from sqlalchemy import Connection
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from wayfill.clock import get_system_time
 from wayfill.database import create_batch_engine
@@ -34,6 +35,10 @@ def open_transaction() -> Iterator[Connection]:
     try:
         with connection, connection.begin():
             yield connection
+    except ProgrammingError as error:
+        if isinstance(error.orig, UndefinedTable):
+            raise SystemExit("The database is not migrated; run alembic upgrade head") from None
+        raise
     finally:
         engine.dispose()
 

@@ -6,7 +6,7 @@ from typing import BinaryIO
 from zoneinfo import ZoneInfo
 
 from wayfill.feeds.errors import RecordError
-from wayfill.feeds.fields import parse_day_first_time, parse_identifier, parse_position
+from wayfill.feeds.fields import parse_day_first_time, parse_position
 from wayfill.feeds.names import get_operator_key, tidy_name
 from wayfill.feeds.readers.csv import CsvLayout, CsvRow, parse_csv
 from wayfill.feeds.records import ParsedItem
@@ -55,12 +55,20 @@ def parse_italian_feed(streams: Iterator[BinaryIO]) -> Iterator[ParsedItem]:
         yield from parse_csv(stream, PRICE_LAYOUT, _parse_price)
 
 
+def _parse_station_id(row: CsvRow) -> str:
+    """Spreadsheets turn 3464 into "3.464" or "3464.0", which would be another station."""
+    station_id = row["idimpianto"].strip()
+    if not (station_id.isascii() and station_id.isdecimal() and len(station_id) < 20):
+        raise RecordError("idimpianto is not a whole number", station_id, "idimpianto")
+    return station_id
+
+
 def _parse_station(row: CsvRow) -> Iterator[ParsedItem]:
     address = row["indirizzo"].replace('"', "")
     address_match = TRAILING_POSTCODE.fullmatch(address)
     street, postcode = address_match.groups() if address_match else (address, None)
     yield build_station(
-        parse_identifier(row["idimpianto"], "idimpianto"),
+        _parse_station_id(row),
         parse_position(row["latitudine"], row["longitudine"], BOUNDS),
         name=_build_name(
             tidy_name(row["bandiera"]), tidy_name(row["nome impianto"].replace('"', ""))
@@ -90,7 +98,7 @@ def _parse_price(row: CsvRow) -> Iterator[ParsedItem]:
     if is_self_service not in ("0", "1"):
         raise RecordError("isself is not 0 or 1", is_self_service, "isself")
     yield build_price(
-        parse_identifier(row["idimpianto"], "idimpianto"),
+        _parse_station_id(row),
         fuel_type,
         row["prezzo"],
         updated_at,
