@@ -133,6 +133,17 @@ def test_unescaped_characters_do_not_shift_italian_columns(row):
     )
 
 
+def test_an_italian_register_saved_with_quotes_gives_the_same_station():
+    document = ITALIAN_STATIONS + ITALIAN_STATION
+    quoted = "".join('"' + line.replace("|", '","') + '"\n' for line in document.splitlines())
+    assert parse_texts(parse_italian_feed, quoted) == parse_texts(parse_italian_feed, document)
+
+
+def test_an_italian_id_with_a_thousands_separator_is_rejected():
+    (rejection,) = parse_texts(parse_italian_feed, ITALIAN_STATIONS + "1.00" + ITALIAN_STATION)
+    assert rejection.reason == "idimpianto is not a whole number"
+
+
 def test_the_italian_self_service_price_wins_over_a_newer_attended_one(feed_importer, engine):
     prices = (
         "7|Benzina|1.8|1|09/01/2027 08:00:00\n"

@@ -21,7 +21,7 @@ class Feed(BaseModel):
     urls: list[SecretStr] = Field(min_length=1)
     headers: dict[str, SecretStr] = {}
     interval_seconds: int = Field(ge=30)
-    timeout_seconds: float = Field(default=600, gt=0)
+    timeout_seconds: int = Field(default=600, gt=0)
     attribution: str | None = None
 
     @property

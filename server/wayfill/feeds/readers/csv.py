@@ -22,14 +22,20 @@ class CsvLayout:
     required_columns: tuple[str, ...]
     """Case-folded names. The header is the first line that has them all."""
     delimiters: str = ",;\t|"
-    is_quoted: bool = True
+    unquoted_delimiters: str = ""
+    """If a header without quotes has one of these, quotation marks in rows are literal text."""
     repair_row: Callable[[list[str]], list[str]] | None = None
     """Applied to rows with more cells than the header."""
 
 
+class _Dialect(NamedTuple):
+    delimiter: str
+    is_quoted: bool
+
+
 class _Header(NamedTuple):
     columns: list[str]
-    delimiter: str
+    dialect: _Dialect
 
 
 class _LineReader(Iterator[str]):
@@ -70,14 +76,18 @@ def parse_csv(
 
 def _find_header(lines: _LineReader, layout: CsvLayout) -> _Header:
     fewest_missing = list(layout.required_columns)
+    dialects = [
+        *(_Dialect(delimiter, is_quoted=False) for delimiter in layout.unquoted_delimiters),
+        *(_Dialect(delimiter, is_quoted=True) for delimiter in layout.delimiters),
+    ]
     for line in islice(lines, MAX_HEADER_LINE_NUMBER):
-        for delimiter in layout.delimiters:
-            cells = next(_read_cells([line], delimiter, layout, is_strict=False), [])
+        for dialect in dialects:
+            cells = next(_read_cells([line], dialect, is_strict=False), [])
             columns = [cell.strip().casefold() for cell in cells]
             missing = [name for name in layout.required_columns if name not in columns]
             if not missing:
                 _check_unique_columns(columns, layout)
-                return _Header(columns, delimiter)
+                return _Header(columns, dialect)
             fewest_missing = min(fewest_missing, missing, key=len)
     raise FileFormatError(
         f"no header row has the columns {', '.join(fewest_missing)} "
@@ -91,13 +101,11 @@ def _check_unique_columns(columns: list[str], layout: CsvLayout) -> None:
             raise FileFormatError(f"the header has the column {name} more than once")
 
 
-def _read_cells(
-    lines: Iterable[str], delimiter: str, layout: CsvLayout, *, is_strict: bool
-) -> Iterator[list[str]]:
+def _read_cells(lines: Iterable[str], dialect: _Dialect, *, is_strict: bool) -> Iterator[list[str]]:
     return csv.reader(
         lines,
-        delimiter=delimiter,
-        quoting=csv.QUOTE_MINIMAL if layout.is_quoted else csv.QUOTE_NONE,
+        delimiter=dialect.delimiter,
+        quoting=csv.QUOTE_MINIMAL if dialect.is_quoted else csv.QUOTE_NONE,
         skipinitialspace=True,
         strict=is_strict,
     )
@@ -110,7 +118,7 @@ def _parse_rows(
     parse_row: Callable[[CsvRow], Iterable[ParsedItem]],
 ) -> Iterator[ParsedItem]:
     has_rows = False
-    for cells in _read_cells(lines, header.delimiter, layout, is_strict=True):
+    for cells in _read_cells(lines, header.dialect, is_strict=True):
         if not any(map(str.strip, cells)):
             continue
         has_rows = True

@@ -42,8 +42,7 @@ def _repair_station_row(cells: list[str]) -> list[str]:
 # The publisher writes quotation marks as literal text and escapes nothing.
 STATION_LAYOUT = CsvLayout(
     ("idimpianto", "bandiera", "nome impianto", "indirizzo", "comune", "latitudine", "longitudine"),
-    delimiters="|;",
-    is_quoted=False,
+    unquoted_delimiters="|;",
     repair_row=_repair_station_row,
 )
 PRICE_LAYOUT = CsvLayout(("idimpianto", "desccarburante", "prezzo", "isself", "dtcomu"))
