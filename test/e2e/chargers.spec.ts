@@ -62,7 +62,7 @@ test('a charger found by search becomes a favourite that opens its connectors', 
   const [{ title }] = (await response.json()).items;
   await app.open('/search', { position: POSITION });
 
-  await page.getByRole('textbox').fill(title);
+  await page.getByRole('searchbox').fill(title);
   await page.getByRole('button', { name: title }).first().click();
   await page.getByRole('button', { name: `Add ${title} to favourites` }).click();
   await app.open('/favourites');

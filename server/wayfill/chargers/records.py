@@ -12,7 +12,7 @@ from wayfill.chargers.models import StoredChargePoint, StoredConnector
 from wayfill.chargers.operators import build_operator_key, find_operator_stem
 from wayfill.chargers.vocabulary import ConnectorStatus, PaymentMethod, PlugType
 from wayfill.feeds.errors import RecordError
-from wayfill.feeds.fields import clean_text, parse_number
+from wayfill.feeds.fields import clean_text, parse_identifier, parse_number
 
 MAX_POINT_QUANTITY = 1000
 
@@ -128,6 +128,11 @@ def parse_optional_number(value: object) -> float | None:
         return parse_number(value, "value")
     except RecordError:
         return None
+
+
+def parse_numeric_id(value: object, column: str) -> str:
+    """Return a publisher's id without the ".0" that data tools append to whole numbers."""
+    return parse_identifier(value, column).removesuffix(".0")
 
 
 def parse_quantity(value: object) -> int:

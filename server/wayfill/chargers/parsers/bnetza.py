@@ -15,12 +15,12 @@ from wayfill.chargers.records import (
     build_charge_point,
     build_charger_row,
     build_connector,
+    parse_numeric_id,
 )
 from wayfill.chargers.vocabulary import ConnectorStatus, PaymentMethod, PlugType
 from wayfill.feeds.errors import RecordError
 from wayfill.feeds.fields import (
     clean_text,
-    parse_identifier,
     parse_number,
     parse_position,
 )
@@ -93,7 +93,7 @@ def _parse_row(edition_date: datetime | None, row: CsvRow) -> Iterator[ChargerRo
     street = clean_text(f"{row['strasse']} {row['hausnummer'].strip().lstrip('0')}")
     payment_systems = row["bezahlsysteme"].lower()
     yield build_charger_row(
-        record_id=parse_identifier(row["ladeeinrichtungs-id"], "ladeeinrichtungs-id"),
+        record_id=parse_numeric_id(row["ladeeinrichtungs-id"], "ladeeinrichtungs-id"),
         site_key=f"{build_operator_key(row['betreiber'])}|{(street or '').lower()}",
         position=parse_position(row["breitengrad"], row["längengrad"], GERMANY),
         hidden_reason="not in operation" if status is None else None,
@@ -112,8 +112,9 @@ def _parse_row(edition_date: datetime | None, row: CsvRow) -> Iterator[ChargerRo
 
 
 def _restore_postcode(postcode: str) -> str:
-    """Put back the leading zero that a spreadsheet drops."""
-    return postcode.zfill(5) if postcode.isdecimal() else postcode
+    """Undo a spreadsheet's number format: a dropped zero, digit grouping or a decimal."""
+    digits = re.sub(r"[.,]0$|[.,\s]", "", postcode)
+    return digits.zfill(5) if digits.isdecimal() else postcode
 
 
 def _split_cell(row: CsvRow, column: str) -> list[str]:

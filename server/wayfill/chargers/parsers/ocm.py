@@ -12,12 +12,13 @@ from wayfill.chargers.records import (
     build_charge_point,
     build_charger_row,
     build_connector,
+    parse_numeric_id,
     parse_optional_number,
     parse_quantity,
 )
 from wayfill.chargers.vocabulary import ConnectorStatus, PaymentMethod, PlugType
 from wayfill.feeds.errors import FileFormatError
-from wayfill.feeds.fields import clean_text, parse_identifier, parse_position
+from wayfill.feeds.fields import clean_text, parse_position
 from wayfill.feeds.readers.json import JsonObject, read_json_objects, read_json_outline
 from wayfill.feeds.records import ParsedItem, parse_or_reject
 
@@ -89,7 +90,7 @@ def _parse_poi(reference: ReferenceData, poi: JsonObject) -> Iterator[ChargerRow
         connection for connection in connections if not _is_planned_or_removed(connection)
     ]
     yield build_charger_row(
-        record_id=parse_identifier(poi.get("ID"), "ID"),
+        record_id=parse_numeric_id(poi.get("ID"), "ID"),
         scope=str(_get_reference_id(address, "Country")),
         position=parse_position(address.get("Latitude"), address.get("Longitude")),
         hidden_reason=_find_hidden_reason(poi, connections),

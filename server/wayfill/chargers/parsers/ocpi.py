@@ -54,7 +54,7 @@ PAYMENT_METHODS = {
 }
 PHASE_COUNTS = {"DC": 1, "AC_1_PHASE": 1, "AC_2_PHASE": 2, "AC_2_PHASE_SPLIT": 2, "AC_3_PHASE": 3}
 MAX_LINE_TO_NEUTRAL_VOLTAGE = 300
-WEEKDAY_INDEXES = {str(weekday): weekday - 1 for weekday in range(1, 8)}
+WEEKDAY_INDEXES = {float(weekday): weekday - 1 for weekday in range(1, 8)}
 
 _URL_SAFE_ID = re.compile(r"[\w.*-]{1,80}", re.ASCII)
 
@@ -140,7 +140,7 @@ def _format_opening_times(times: JsonObject) -> str | None:
         return ALWAYS_OPEN
     return format_weekly_hours(
         (
-            WEEKDAY_INDEXES.get(str(hours.get("weekday"))),
+            WEEKDAY_INDEXES.get(parse_optional_number(hours.get("weekday")) or 0),
             f"{hours.get('period_begin')}-{hours.get('period_end')}",
         )
         for hours in get_objects(times, "regular_hours")
