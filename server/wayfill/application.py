@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
@@ -17,7 +17,8 @@ from wayfill.database import build_libpq_url, create_api_engine
 from wayfill.errors import ErrorResponse, add_error_handlers
 from wayfill.live.hub import LiveHub
 from wayfill.observability.requests import RequestRecorderMiddleware
-from wayfill.routers import ROUTERS
+from wayfill.rate_limits.client_limit import ClientRateLimiter, limit_client_rate
+from wayfill.routers import MONITORING_ROUTERS, ROUTERS
 from wayfill.routing.valhalla.client import ValhallaClient
 from wayfill.settings import ApiSettings
 
@@ -56,6 +57,8 @@ def create_api() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     for router in ROUTERS:
+        app.include_router(router, dependencies=[Depends(limit_client_rate)])
+    for router in MONITORING_ROUTERS:
         app.include_router(router)
     add_error_handlers(app)
     return app
@@ -66,6 +69,11 @@ def create_app(settings: ApiSettings, basemap: Basemap, clock: Clock = get_syste
     app.state.settings = settings
     app.state.basemap = basemap
     app.state.clock = clock
+    app.state.client_rate_limiter = (
+        ClientRateLimiter(settings.requests_per_minute, clock())
+        if settings.requests_per_minute
+        else None
+    )
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_prefix={})
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(

@@ -1,7 +1,7 @@
 """The production entry point, which `wayfill serve` runs."""
 
 from fastapi import FastAPI
-from pydantic import EmailStr, SecretStr
+from pydantic import EmailStr, Field, SecretStr
 
 from wayfill.application import create_app
 from wayfill.basemap.google import GoogleBasemap
@@ -11,6 +11,7 @@ from wayfill.settings import ApiSettings, load_settings
 
 class ProductionSettings(ApiSettings):
     google_maps_api_key: SecretStr
+    requests_per_minute: int = Field(default=1800, ge=1)
     smtp_host: str
     mail_from: EmailStr
 

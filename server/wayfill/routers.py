@@ -15,6 +15,9 @@ from wayfill.routing.router import router as routing_router
 from wayfill.search.router import router as search_router
 from wayfill.sync.router import router as sync_router
 
+# Probes and scrapers call these, so no rate limit applies.
+MONITORING_ROUTERS = [health_router, observability_router]
+
 ROUTERS = [
     auth_router,
     basemap_router,
@@ -22,10 +25,8 @@ ROUTERS = [
     coverage_router,
     feedback_router,
     fuel_router,
-    health_router,
     live_router,
     members_router,
-    observability_router,
     pins_router,
     routing_router,
     search_router,

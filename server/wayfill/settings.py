@@ -23,6 +23,7 @@ class ApiSettings(DatabaseSettings):
     valhalla_timeout_s: float = Field(default=10, gt=0)
     secret_key: SecretStr = Field(min_length=32)
     cors_origins: list[str] = []
+    requests_per_minute: int | None = Field(default=None, ge=1)
     database_pool_size: int = Field(default=10, ge=1)
 
     google_maps_api_key: SecretStr | None = None

@@ -21,10 +21,24 @@ class RateLimit:
     window: timedelta
 
 
+class RateLimitError(ApiError):
+    def __init__(self, limit: RateLimit, retry_after: timedelta) -> None:
+        super().__init__(
+            HTTPStatus.TOO_MANY_REQUESTS,
+            "RATE_LIMITED",
+            f"More than {limit.max_requests} requests in {limit.window.total_seconds():.0f} s",
+            headers={"Retry-After": str(ceil(retry_after.total_seconds()))},
+        )
+
+
 async def enforce_rate_limit(
-    connection: AsyncConnection, limit: RateLimit, subject: str, now: datetime
+    connection: AsyncConnection,
+    limit: RateLimit,
+    subject: str,
+    now: datetime,
+    request_count: int = 1,
 ) -> None:
-    """Count one request of `subject` (a client or e-mail address) and raise 429 past `limit`.
+    """Count requests of `subject` (a client or e-mail address) and raise 429 past `limit`.
 
     Call it outside a transaction: a rollback would undo the count.
     """
@@ -34,26 +48,24 @@ async def enforce_rate_limit(
         insert(RateLimitCounter)
         .values(
             key_hash=sha256(f"{limit.name}:{subject}".encode()).digest(),
-            request_count=1,
+            request_count=request_count,
             expires_at=next_expiry,
         )
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key_hash],
             set_={
-                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
+                "request_count": case(
+                    (is_expired, request_count),
+                    else_=RateLimitCounter.request_count + request_count,
+                ),
                 "expires_at": case((is_expired, next_expiry), else_=RateLimitCounter.expires_at),
             },
         )
         .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
     )
-    request_count, expires_at = (await connection.execute(statement)).one()
-    if request_count > limit.max_requests:
-        raise ApiError(
-            HTTPStatus.TOO_MANY_REQUESTS,
-            "RATE_LIMITED",
-            f"More than {limit.max_requests} requests in {limit.window.total_seconds():.0f} s",
-            headers={"Retry-After": str(ceil((expires_at - now).total_seconds()))},
-        )
+    total_count, expires_at = (await connection.execute(statement)).one()
+    if total_count > limit.max_requests:
+        raise RateLimitError(limit, expires_at - now)
 
 
 def delete_expired_counters(connection: Connection, now: datetime) -> None:
