@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { startSession } from '@/account/session';
 import { api, readData } from '@/api/client';
 import { Button, Screen, showErrorToast, showToast, TextField } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { useServices } from '@/services';
 import { fontFamilies, textVariants } from '@/theme';
@@ -44,6 +45,8 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
       await startSession(tokenStorage, session);
     },
   });
+
+  useAndroidBack(onChangeEmail);
 
   function verifyCode(code: string): void {
     verification.mutate(code, { onSuccess: onSignedIn });

@@ -20,7 +20,7 @@ export function AddressShortcuts({ places }: { places: Favourite[] }): ReactNode
         <Pressable
           key={address.target.targetId}
           role="button"
-          className="flex-1 flex-row items-center gap-3 rounded-card bg-card p-3 active:opacity-60"
+          className="flex-1 flex-row items-center gap-3 rounded-card border border-dashed border-secondary/50 p-3 active:opacity-60"
           onPress={() => pickNamedAddress(address, t(address.target.targetId))}
         >
           <IconTile icon={address.icon} color="secondary" />

@@ -1,26 +1,22 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { isNotFoundError } from '@/api/errors';
-import { fuelSource } from '@/api/fuel';
 import { usePlaceDetail } from '@/api/places';
-import { PriceAge, PriceText } from '@/components/fuel/PriceText';
 import { findCategory } from '@/components/places/categories';
 import { DistanceText } from '@/components/places/DistanceText';
-import { OpenStatusText } from '@/components/places/OpenStatusText';
 import type { PlaceCategory } from '@/components/places/types';
-import { Badge, IconTile, Text } from '@/components/ui';
+import { Badge, IconTile } from '@/components/ui';
 import { useCoarsePosition } from '@/hooks/useLocation';
 import { useStartNavigation } from '@/hooks/useStartNavigation';
 import { setFavourite, type Favourite } from '@/store/favouritesStore';
 import { openPlace } from '@/store/placeStore';
-import { useSettingsStore } from '@/store/settingsStore';
 import { getDistanceM } from '@/utils/geo';
 
 import { FavouriteCard, type FavouriteActions, type FavouriteItemProps } from './FavouriteCard';
 import { findNamedAddress, pickNamedAddress } from './namedAddresses';
+import { placeFigures } from './placeFigures';
 
 type PlaceProps = FavouriteItemProps<Favourite>;
 
@@ -43,27 +39,6 @@ function Distance({ place }: { place: Favourite }): ReactNode {
   return position && <DistanceText distanceM={getDistanceM(position, place)} />;
 }
 
-function StationPrice({ stationId }: { stationId: string }): ReactNode {
-  const { t } = useTranslation('fuel');
-  const fuelType = useSettingsStore((settings) => settings.fuelType);
-  const station = usePlaceDetail(fuelSource, stationId).data;
-  const price = station?.prices.find((other) => other.fuelType === fuelType);
-  return (
-    <View className="items-end">
-      {price && <PriceText price={price} />}
-      <Text variant="caption" color="secondary">
-        {price ? t(`types.${fuelType}`) : t('noPrice')}
-      </Text>
-      {price && <PriceAge updatedAt={price.updatedAt} />}
-    </View>
-  );
-}
-
-function StationStatus({ stationId }: { stationId: string }): ReactNode {
-  const station = usePlaceDetail(fuelSource, stationId).data;
-  return station && <OpenStatusText status={station.openStatus} />;
-}
-
 function ListedPlace({
   item: place,
   category,
@@ -72,7 +47,7 @@ function ListedPlace({
   const { t } = useTranslation('favourites');
   const { data: detail, error } = usePlaceDetail(category, place.targetId);
   const isRemoved = isNotFoundError(error);
-  const isLoadedStation = place.targetType === 'FUEL' && detail !== undefined && !isRemoved;
+  const figures = detail && !isRemoved ? placeFigures[place.targetType] : undefined;
   return (
     <FavouriteCard
       {...card}
@@ -81,10 +56,10 @@ function ListedPlace({
         <IconTile icon={category.icon} color={isRemoved ? 'secondary' : category.color} size={44} />
       }
       subtitle={detail ? category.getAddress(detail) : place.address}
-      figure={isLoadedStation && <StationPrice stationId={place.targetId} />}
+      figure={figures && <figures.Figure id={place.targetId} />}
     >
       <Distance place={place} />
-      {isLoadedStation && <StationStatus stationId={place.targetId} />}
+      {figures && <figures.Status id={place.targetId} />}
       {isRemoved && <Badge label={t('noLongerListed')} />}
     </FavouriteCard>
   );
