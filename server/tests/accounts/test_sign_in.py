@@ -34,7 +34,9 @@ def test_address_ignores_case_and_surrounding_spaces(mail_client, mailbox, auth_
     assert mail_client.get("/account", headers=other_headers).json() == first_account
 
 
-@pytest.mark.parametrize("email", ["", "driver", "a@example.com\r\nBcc: b@example.com", "\0@a.de"])
+@pytest.mark.parametrize(
+    "email", ["", "driver", "a@example.com\r\nBcc: b@example.com", "\0@a.de", "=?utf-8?q?a?=@a.de"]
+)
 def test_invalid_address_is_rejected(mail_client, mailbox, email):
     response = request_code(mail_client, email)
 

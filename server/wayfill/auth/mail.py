@@ -37,13 +37,11 @@ def build_sign_in_mail(
     return message
 
 
-async def send_mail(settings: ApiSettings, recipient: str, message: EmailMessage) -> None:
+async def send_mail(settings: ApiSettings, message: EmailMessage) -> None:
     password = settings.smtp_password
     try:
         await aiosmtplib.send(
             message,
-            # Explicit, because header parsing would decode a local part such as "=?utf-8?q?a?=".
-            recipients=[recipient],
             hostname=settings.smtp_host,
             port=settings.smtp_port,
             username=settings.smtp_username,

@@ -49,7 +49,7 @@ async def send_sign_in_code(
             await enforce_rate_limit(connection, limit, request.email, now)
         code = await issue_code(connection, settings.secret_key, request.email, now)
     message = build_sign_in_mail(settings.mail_from, request.email, code, request.language, now)
-    await send_mail(settings, request.email, message)
+    await send_mail(settings, message)
 
 
 @router.post("/auth/verify")

@@ -13,6 +13,9 @@ CODE_LENGTH = 6
 def normalize_email(address: str) -> str:
     """Return `address` in lower case with an ASCII domain. Raises `ValueError` if invalid."""
     validated = validate_email(address.strip(), check_deliverability=False, allow_smtputf8=False)
+    # Mail headers would decode such a local part into a different address.
+    if "=?" in validated.normalized:
+        raise ValueError('expected an address without the encoded-word marker "=?"')
     return f"{validated.ascii_local_part}@{validated.ascii_domain}".lower()
 
 
