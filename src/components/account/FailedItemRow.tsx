@@ -37,7 +37,7 @@ export function FailedItemRow({ item }: { item: FailedItem }): ReactNode {
         />
         <Button
           label={t('failed.discard')}
-          variant="neutral"
+          variant="secondary"
           size="small"
           className="flex-1"
           onPress={item.discard}

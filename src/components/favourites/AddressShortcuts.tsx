@@ -15,16 +15,16 @@ export function AddressShortcuts({ places }: { places: Favourite[] }): ReactNode
   if (missingAddresses.length === 0) return null;
 
   return (
-    <View className="flex-row gap-2 px-4 pb-2">
+    <View className="flex-row flex-wrap gap-2 px-4 pb-2">
       {missingAddresses.map((address) => (
         <Pressable
           key={address.target.targetId}
           role="button"
-          className="flex-1 flex-row items-center gap-3 rounded-card border border-dashed border-secondary/50 p-3 active:opacity-60"
+          className="min-w-[48%] grow flex-row items-center gap-3 rounded-card border border-dashed border-secondary/50 p-3 active:opacity-60"
           onPress={() => pickNamedAddress(address, t(address.target.targetId))}
         >
           <IconTile icon={address.icon} color="secondary" />
-          <View className="flex-1">
+          <View>
             <Text variant="headline" numberOfLines={1}>
               {t(address.target.targetId)}
             </Text>

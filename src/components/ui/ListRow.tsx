@@ -20,12 +20,29 @@ interface RowLabelProps {
   destructive?: boolean;
 }
 
-function RowLabel({ title, subtitle, icon, iconColor, destructive }: RowLabelProps): ReactNode {
+function RowLabel({
+  title,
+  subtitle,
+  icon,
+  iconColor,
+  destructive,
+  valueText,
+}: RowLabelProps & { valueText?: string }): ReactNode {
   return (
     <>
       {icon && <IconTile icon={icon} size={32} color={destructive ? 'error' : iconColor} />}
       <View className="shrink grow">
-        <Text color={destructive ? 'error' : 'text'}>{title}</Text>
+        {/* A value that does not fit beside the title moves below it. */}
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text color={destructive ? 'error' : 'text'} className="shrink">
+            {title}
+          </Text>
+          {valueText ? (
+            <Text color="secondary" className="shrink">
+              {valueText}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text variant="footnote" color="secondary">
             {subtitle}
@@ -45,16 +62,7 @@ interface ListRowProps extends RowLabelProps {
 }
 
 export function ListRow({ value, trailing, onPress, disabled, ...label }: ListRowProps): ReactNode {
-  const content = (
-    <>
-      <RowLabel {...label} />
-      {value ? (
-        <Text color="secondary" className="max-w-[55%] text-right">
-          {value}
-        </Text>
-      ) : null}
-    </>
-  );
+  const content = <RowLabel {...label} valueText={value} />;
   return (
     <View className="flex-row items-center">
       {onPress ? (
