@@ -27,6 +27,25 @@ test('a decimal comma is accepted, and the first vehicle becomes the default', a
   expect(getDefaultProfile()).toMatchObject({ type: 'MOTORHOME', consumptionPer100: 10.5 });
 });
 
+test('an electric vehicle keeps its battery values and drops the hidden tank size', async () => {
+  await openNewVehicle();
+  typeInto('Tank size', '9999');
+
+  await pressControl('radio', 'Electric');
+  typeInto('Usable battery', '58');
+  typeInto('Maximum charging power', '120');
+  await pressControl('radio', 'CHAdeMO');
+  await pressControl('button', 'Save');
+
+  const profile = getDefaultProfile();
+  expect(profile).toMatchObject({
+    batteryCapacityKwh: 58,
+    maxChargingPowerKw: 120,
+    plugType: 'CHADEMO',
+  });
+  expect(profile.tankCapacity).toBeUndefined();
+});
+
 test.each(['6,5,1', '0', '1e1'])(
   'the consumption "%s" is refused beside its field',
   async (text) => {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Card, Chip, ChipGroup, Section, Text, TextField } from '@/components/ui';
 import { isMotorised } from '@/store/vehiclesStore';
 
+import { BatteryFields } from './BatteryFields';
 import { DecimalField } from './DecimalField';
 import {
   MAX_NAME_LENGTH,
@@ -58,6 +59,17 @@ export function VehicleFields({ control }: VehicleFieldsProps): ReactNode {
               hint={t('form.consumptionHint')}
               unit={`${getEnergyUnit(fuelType.value)}/100 km`}
             />
+            {fuelType.value === 'ELECTRIC' ? (
+              <BatteryFields control={control} />
+            ) : (
+              <DecimalField
+                control={control}
+                name="tankCapacity"
+                label={t('form.tank')}
+                hint={t('form.tankHint')}
+                unit={getEnergyUnit(fuelType.value)}
+              />
+            )}
           </>
         )}
         {hasDimensions(type.value) && (

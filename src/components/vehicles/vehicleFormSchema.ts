@@ -5,7 +5,7 @@ import type { VehicleProfile } from '@/services/routing';
 import { isMotorised, type Vehicle } from '@/store/vehiclesStore';
 
 import { createDecimalSchema, formatDecimalInput } from './decimalInput';
-import { FUEL_TYPES, hasDimensions, VEHICLE_TYPES } from './vehicleTypes';
+import { FUEL_TYPES, hasDimensions, VEHICLE_PLUG_TYPES, VEHICLE_TYPES } from './vehicleTypes';
 
 export const MAX_NAME_LENGTH = 40;
 
@@ -16,6 +16,10 @@ const textSchema = z.object({
   consumptionPer100: z.string(),
   heightM: z.string(),
   weightT: z.string(),
+  tankCapacity: z.string(),
+  batteryCapacityKwh: z.string(),
+  maxChargingPowerKw: z.string(),
+  plugType: z.enum(VEHICLE_PLUG_TYPES),
   isDefault: z.boolean(),
 });
 
@@ -24,6 +28,11 @@ export const vehicleFormSchema = textSchema
   .transform((values) => ({
     ...values,
     ...(!isMotorised(values.type) && { consumptionPer100: '' }),
+    ...((!isMotorised(values.type) || values.fuelType === 'ELECTRIC') && { tankCapacity: '' }),
+    ...((!isMotorised(values.type) || values.fuelType !== 'ELECTRIC') && {
+      batteryCapacityKwh: '',
+      maxChargingPowerKw: '',
+    }),
     ...(!hasDimensions(values.type) && { heightM: '', weightT: '' }),
   }))
   .pipe(
@@ -31,6 +40,9 @@ export const vehicleFormSchema = textSchema
       consumptionPer100: createDecimalSchema(0.5, 100),
       heightM: createDecimalSchema(1, 5),
       weightT: createDecimalSchema(0.3, 44),
+      tankCapacity: createDecimalSchema(3, 500),
+      batteryCapacityKwh: createDecimalSchema(3, 300),
+      maxChargingPowerKw: createDecimalSchema(2, 1000),
     }),
   );
 
@@ -50,15 +62,29 @@ export function createFormInput(
     consumptionPer100: formatDecimalInput(profile.consumptionPer100),
     heightM: formatDecimalInput(profile.heightM),
     weightT: formatDecimalInput(profile.weightT),
+    tankCapacity: formatDecimalInput(profile.tankCapacity),
+    batteryCapacityKwh: formatDecimalInput(profile.batteryCapacityKwh),
+    maxChargingPowerKw: formatDecimalInput(profile.maxChargingPowerKw),
+    plugType: VEHICLE_PLUG_TYPES.find((plugType) => plugType === profile.plugType) ?? 'CCS',
   };
+}
+
+function createVehicleProfile(values: VehicleFormOutput): VehicleProfile {
+  const { type, fuelType, consumptionPer100, heightM, weightT } = values;
+  if (!isMotorised(type)) return { type };
+  const { tankCapacity, batteryCapacityKwh, maxChargingPowerKw, plugType } = values;
+  const storage =
+    fuelType === 'ELECTRIC'
+      ? { batteryCapacityKwh, maxChargingPowerKw, plugType }
+      : { tankCapacity };
+  return { type, fuelType, consumptionPer100, heightM, weightT, ...storage };
 }
 
 /** A vehicle without a name is named after its type. */
 export function createVehicle(id: string, values: VehicleFormOutput): Vehicle {
-  const { name, type, fuelType, consumptionPer100, heightM, weightT } = values;
   return {
     id,
-    name: name || i18n.t(`vehicles:types.${type}`),
-    profile: isMotorised(type) ? { type, fuelType, consumptionPer100, heightM, weightT } : { type },
+    name: values.name || i18n.t(`vehicles:types.${values.type}`),
+    profile: createVehicleProfile(values),
   };
 }

@@ -21,6 +21,7 @@ export const vehicleIcons: Record<VehicleType, LucideIcon> = {
 
 export const VEHICLE_TYPES = Object.keys(vehicleIcons) as VehicleType[];
 export const FUEL_TYPES = ['E10', 'E5', 'DIESEL', 'CNG', 'LPG', 'ELECTRIC'] as const;
+export const VEHICLE_PLUG_TYPES = ['CCS', 'TYPE_2', 'CHADEMO', 'TESLA', 'TYPE_1'] as const;
 
 export function hasDimensions(type: VehicleType): boolean {
   return type === 'TRAILER' || type === 'MOTORHOME';

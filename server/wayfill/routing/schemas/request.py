@@ -6,6 +6,7 @@ from typing import Literal
 from pydantic import Field
 
 from wayfill.chargers.filters import ChargerFilters
+from wayfill.chargers.vocabulary import PlugType
 from wayfill.fuel.enums import FuelType
 from wayfill.schemas import ApiModel, CountryCode, Language, Position, ShortText
 
@@ -34,6 +35,12 @@ class VehicleProfile(ApiModel):
     )
     height_m: float | None = Field(default=None, gt=0, le=10)
     weight_t: float | None = Field(default=None, gt=0, le=100)
+    tank_capacity: float | None = Field(
+        default=None, ge=3, le=500, description="Litres, or kilograms (CNG)"
+    )
+    battery_capacity_kwh: float | None = Field(default=None, ge=3, le=300, description="Usable")
+    max_charging_power_kw: float | None = Field(default=None, ge=2, le=1000)
+    plug_type: PlugType | None = None
 
 
 class RouteRequest(ApiModel):
