@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { LatLng } from '@/utils/geo';
 
 import { api, readData, type Schemas } from './client';
-import type { PlaceSource } from './places';
+import type { PinQuery, PlaceSource } from './places';
 
 export type FuelType = Schemas['FuelType'];
 export type FuelPrice = Schemas['FuelPrice'];
@@ -21,7 +21,12 @@ export interface FuelFilters {
   openNow: boolean;
 }
 
-function getFilterQuery({ fuelType, operators, benefitOnly, openNow }: FuelFilters) {
+function getFilterQuery({
+  fuelType,
+  operators,
+  benefitOnly,
+  openNow,
+}: FuelFilters): Pick<PinQuery, 'fuelType' | 'operator' | 'benefitOnly' | 'openNow'> {
   return { fuelType, operator: operators.map(({ key }) => key), benefitOnly, openNow };
 }
 

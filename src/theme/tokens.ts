@@ -75,8 +75,10 @@ export const radii = { card: 16, sheet: 24, button: 12, input: 10, badge: 8 };
 
 export const iconStrokeWidth = 1.75;
 
-/** Style of elements that float over the map. Everything else is flat. */
-export const floatingShadow = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.18)' };
+/** For elements that float over the map. The pale ring outlines them where a shadow is invisible. */
+export const floatingShadow = {
+  boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.14), 0 2px 10px rgba(0, 0, 0, 0.2)',
+};
 
 /** Returns `hexColor` (#RRGGBB) with `opacity` between 0 and 1. */
 export function applyOpacity(hexColor: string, opacity: number): string {

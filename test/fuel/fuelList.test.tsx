@@ -128,6 +128,12 @@ describe('states', () => {
     expect(getLastQuery(api).get('radiusKm')).toBe('25');
   });
 
+  test('an empty price list names the fuel that it requires', async () => {
+    await openList(createFuelApi([]));
+
+    expect(screen.getByText(/without a price for Super E10/)).toBeOnTheScreen();
+  });
+
   test('a failed request can be retried', async () => {
     const api = createFuelApi([]).on('get', '/fuel', () =>
       createErrorResponse(500, 'INTERNAL_ERROR'),

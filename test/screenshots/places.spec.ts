@@ -56,6 +56,9 @@ test('offline and without location', async ({ app }) => {
   await page.getByRole('button', { name: /^(Show on map|Auf der Karte anzeigen)$/ }).click();
   await app.takeScreenshot('fuel-list-map');
 
+  await app.open('/nearby', { permission: 'granted', position: { lat: 49, lng: 9 } });
+  await app.takeScreenshot('fuel-list-empty');
+
   await app.goOffline();
   await app.open('/nearby', { permission: 'denied' });
   await app.takeScreenshot('fuel-list-offline');

@@ -62,6 +62,8 @@ export const fuelCategory: PlaceCategory<FuelFilters, FuelStation, FuelStationDe
   radiusOptionsKm: [5, 10, 25, 50],
   defaultRadiusKm: 10,
   getTexts: () => ({ name: i18n.t('fuel:name'), emptyTitle: i18n.t('fuel:emptyTitle') }),
+  getEmptyHint: ({ sort, fuelType }) =>
+    sort === 'price' ? i18n.t('fuel:emptyHint', { fuel: i18n.t(`fuel:types.${fuelType}`) }) : null,
   getPlaceName: getStationName,
   getAddress: ({ address }) => address,
   getActiveFilters,

@@ -72,9 +72,11 @@ export function MapHome(): ReactNode {
       </View>
 
       <View pointerEvents="box-none" className="absolute px-3.5" style={{ bottom, left, right }}>
-        <MapButtons category={category} viewport={viewport} moveCamera={moveCamera} />
+        {!isSheetOpen && (
+          <MapButtons category={category} viewport={viewport} moveCamera={moveCamera} />
+        )}
         <View
-          className="w-full max-w-lg"
+          className="w-full max-w-md"
           onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
         >
           <LocationPrompt floating className="mb-2.5" />

@@ -48,7 +48,10 @@ function NoResults({ category }: { category: PlaceCategory }): ReactNode {
   const { t } = useTranslation('map');
   const formatters = useFormatters();
   const radiusKm = useRadiusKm(category);
-  const hasFilters = category.getActiveFilters(category.useFilters()).length > 0;
+  const filters = category.useFilters();
+  const hasFilters = category.getActiveFilters(filters).length > 0;
+  const radius = formatRadius(formatters, radiusKm);
+  const message = t(hasFilters ? 'list.emptyWithFilters' : 'list.empty', { radius });
   const widerRadiusKm = category.radiusOptionsKm.find((option) => option > radiusKm);
 
   const resetAction = { label: t('list.resetFilters'), onPress: category.resetFilters };
@@ -63,9 +66,7 @@ function NoResults({ category }: { category: PlaceCategory }): ReactNode {
       icon={category.icon}
       color={category.color}
       title={category.getTexts().emptyTitle}
-      message={t(hasFilters ? 'list.emptyWithFilters' : 'list.empty', {
-        radius: formatRadius(formatters, radiusKm),
-      })}
+      message={[message, category.getEmptyHint?.(filters)].filter(Boolean).join(' ')}
       action={hasFilters ? resetAction : widenAction}
     />
   );

@@ -47,7 +47,7 @@ export function PlaceOverview({ place, address }: PlaceOverviewProps): ReactNode
   }
 
   return (
-    <View className="-mt-2 gap-2">
+    <View className="gap-2.5">
       <View className="-mr-2 flex-row items-center">
         <View className="flex-1">
           <Text variant="footnote" color="secondary">

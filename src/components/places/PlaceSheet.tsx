@@ -30,6 +30,8 @@ export function PlaceSheet(): ReactNode {
   const category = findCategory(place.targetType);
   return (
     <Sheet
+      // An open sheet cannot switch between fixed heights and fitting its content.
+      key={category ? 'category' : 'address'}
       visible
       onClose={closePlace}
       title={place.label}

@@ -52,6 +52,8 @@ export interface PlaceCategory<
   radiusOptionsKm: number[];
   defaultRadiusKm: number;
   getTexts(): { name: string; emptyTitle: string };
+  /** Explains an empty list when the cause may be a choice that is no active filter. */
+  getEmptyHint?(filters: Filters): string | null;
   /** The title of a row, a pin or the sheet. */
   getPlaceName(place: Item | Detail | Pin): string;
 

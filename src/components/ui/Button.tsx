@@ -10,7 +10,7 @@ import { Text } from './Text';
 const variants = {
   primary: { background: 'bg-tint', color: 'onTint' },
   secondary: { background: 'bg-tint/10', color: 'tint' },
-  neutral: { background: 'bg-field', color: 'text' },
+  neutral: { background: 'bg-secondary/15', color: 'text' },
   plain: { background: 'bg-transparent', color: 'tint' },
   destructive: { background: 'bg-error', color: 'onTint' },
 } satisfies Record<string, { background: string; color: ColorName }>;

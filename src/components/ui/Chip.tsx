@@ -36,7 +36,9 @@ export function Chip({
   floating = false,
   ...props
 }: ChipProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  // The dark field colour is too close to the surfaces to show the chip's shape on its own.
+  const hasOutline = scheme === 'dark' && !selected && !floating;
   const idleColor = floating ? colors.card : colors.field;
   const contentColor = selected ? 'onTint' : 'text';
   return (
@@ -51,9 +53,10 @@ export function Chip({
       {...props}
     >
       <View
-        className="min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1"
+        className="min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-[13px] py-1"
         style={{
           backgroundColor: selected ? colors[color] : idleColor,
+          borderColor: hasOutline ? colors.separator : 'transparent',
           ...(floating && floatingShadow),
         }}
       >

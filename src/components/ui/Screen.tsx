@@ -55,6 +55,7 @@ export function Screen({
           role="heading"
           variant={isTabScreen ? 'title1' : 'title3'}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
           className="flex-1"
         >
           {title}

@@ -38,7 +38,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A sheet avoids the keyboard only while one of its inputs is registered as the target.
   const keyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
-  const idleBorder = isFocused ? 'border-tint' : 'border-transparent';
+  const idleBorder = isFocused ? 'border-tint' : 'border-separator';
   const message = error ?? hint;
 
   return (
