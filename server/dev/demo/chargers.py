@@ -1,6 +1,7 @@
 """Chargers: an OCPI feed whose statuses depend on the time, and a community list with tariffs."""
 
 import json
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
@@ -26,7 +27,7 @@ DAYTIME_HOURS = [
     {"weekday": weekday, "period_begin": "07:00", "period_end": "22:00"} for weekday in range(1, 7)
 ]
 
-type Point = dict[str, float]
+type Point = Mapping[str, float]
 """Power in kW by plug."""
 
 
