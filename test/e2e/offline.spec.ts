@@ -1,23 +1,26 @@
 import { once } from 'node:events';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { createFakeApiServer, type FakeApiOptions } from '../../dev/fakeApi/server';
-import { expect, test as base, type App } from './support';
+import { expect, test, type App } from './support';
 import { openTab } from './support/accounts';
 import { chooseStop } from './support/planner';
 
 const MOVED_POSITION = { lat: 47.667, lng: 9.179 };
 
-const test = base.extend<{ fakeApi: FakeApiOptions & { url: string } }>({
-  fakeApi: async ({}, provide) => {
-    const options = { mode: 'normal' as const, delayMs: 60_000, url: '' };
-    const server = createFakeApiServer(options).listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    options.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-    await provide(options);
-    server.close().closeAllConnections();
-  },
+let fakeApi: FakeApiOptions;
+let fakeApiServer: Server;
+let fakeApiUrl: string;
+
+test.beforeEach(async () => {
+  fakeApi = { mode: 'normal', delayMs: 60_000 };
+  fakeApiServer = createFakeApiServer(fakeApi).listen(0, '127.0.0.1');
+  await once(fakeApiServer, 'listening');
+  fakeApiUrl = `http://127.0.0.1:${(fakeApiServer.address() as AddressInfo).port}`;
 });
+
+test.afterEach(() => fakeApiServer.close().closeAllConnections());
 
 function getOfflineBadge({ page }: App) {
   return page
@@ -83,11 +86,8 @@ test('pins, list and details survive a cold start at a slightly different positi
 });
 
 for (const mode of ['delay', 'fail'] as const) {
-  test(`the cached list shows with its age while the API is in mode ${mode}`, async ({
-    app,
-    fakeApi,
-  }) => {
-    const parameters = { api: fakeApi.url };
+  test(`the cached list shows with its age while the API is in mode ${mode}`, async ({ app }) => {
+    const parameters = { api: fakeApiUrl };
     await app.open('/nearby', { parameters });
     await waitForStoredQuery(app, 'list');
 
@@ -100,9 +100,9 @@ for (const mode of ['delay', 'fail'] as const) {
   });
 }
 
-test('a 401 pauses sync and keeps the favourites', async ({ app, fakeApi }) => {
+test('a 401 pauses sync and keeps the favourites', async ({ app }) => {
   const { page } = app;
-  await app.open('/sign-in', { parameters: { api: fakeApi.url } });
+  await app.open('/sign-in', { parameters: { api: fakeApiUrl } });
   await page.getByRole('textbox', { name: 'E-mail address' }).fill('member@example.com');
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByRole('textbox', { name: 'Code' }).fill('000000');
