@@ -9,8 +9,8 @@ import { loadDraft } from '@/store/routeDraftStore';
 
 import { createCalculation, createFakeRouting, createRouteOption } from '../fakes/fakeRouting';
 import { createOption } from '../guidance/fixtures';
-import { getMapProps, renderApp } from '../renderApp';
-import { pressControl, TRIP_STOPS } from './support';
+import { getMapProps, press, renderApp } from '../renderApp';
+import { TRIP_STOPS } from './support';
 
 const TOLL = {
   kind: 'SECTION',
@@ -59,7 +59,7 @@ test('setting a missing tariff recalculates the routes', async () => {
   const routing = await renderOption({ energy, energyCost: null, totalCost: null });
   expect(screen.getByText('Cost unavailable')).toBeOnTheScreen();
 
-  await pressControl('button', 'Add');
+  await press('button', 'Add');
   fireEvent.changeText(screen.getByLabelText('Price per kWh'), '0,49');
   fireEvent.press(screen.getAllByRole('button', { name: 'Save' })[0]!);
   await act(async () => {});
@@ -126,7 +126,7 @@ test('one tap inserts a station into the leg that passes it', async () => {
   };
   const routing = await renderOption({ fuelStations: [station], fuelStationCount: 1 });
 
-  await pressControl('button', 'Add Seetank as a stop');
+  await press('button', 'Add Seetank as a stop');
 
   const { stops } = routing.calculateRoutes.mock.lastCall![0];
   expect(stops.map(({ lng }) => lng)).toEqual([9.17, 9.25, 9.32, 9.69]);
@@ -144,18 +144,20 @@ test('offline, calculation says that it needs a connection and can be retried', 
   await renderOptions(new NetworkError());
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
 
-  await pressControl('button', 'Retry');
+  await press('button', 'Retry');
 
   expect(screen.getByText('Fastest')).toBeOnTheScreen();
   expect(useRecentsStore.getState().routes).toHaveLength(1);
 });
 
 test('Start navigates along the selected option', async () => {
-  const route = createOption(TRIP_STOPS, [], { id: 'option-2', durationS: 3000 });
+  const route = createRouteOption(
+    createOption(TRIP_STOPS, [undefined, 'STOP'], { id: 'option-2', durationS: 3000 }),
+  );
   await renderOptions({ options: [createRouteOption(), route] });
 
-  await pressControl('tab', /50 min/);
-  await pressControl('button', 'Start');
+  await press('tab', /50 min/);
+  await press('button', 'Start');
 
   expect(screen).toHavePathname('/navigation');
   expect(JSON.stringify(useNavigationStore.getState().guidance)).toContain('option-2');

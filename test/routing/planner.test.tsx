@@ -7,8 +7,8 @@ import { savedRoutes, saveRoute } from '@/store/savedRoutesStore';
 import { saveVehicle, updateVehicleSettings } from '@/store/vehiclesStore';
 
 import { TEST_POSITION } from '../fakes/fakeServices';
-import { advanceTime, renderApp } from '../renderApp';
-import { pressControl, TRIP_STOPS, typeSearchText } from './support';
+import { advanceTime, press, renderApp } from '../renderApp';
+import { TRIP_STOPS, typeSearchText } from './support';
 
 function listStopLabels() {
   return screen
@@ -28,14 +28,14 @@ test('Calculate sends the stops, the default vehicle, avoid options and settings
   const { services } = await renderApp({ url: '/route' });
   expect(screen.getByRole('button', { name: 'Calculate' })).toBeDisabled();
 
-  await pressControl('button', /^Destination:/);
+  await press('button', /^Destination:/);
   await typeSearchText('lind');
-  await pressControl('button', /Lindau/);
-  await pressControl('checkbox', 'Tolls');
-  await pressControl('button', 'Countries…');
-  await pressControl('checkbox', 'Austria');
-  await pressControl('button', 'Done');
-  await pressControl('button', 'Calculate');
+  await press('button', /Lindau/);
+  await press('checkbox', 'Tolls');
+  await press('button', 'Countries…');
+  await press('checkbox', 'Austria');
+  await press('button', 'Done');
+  await press('button', 'Calculate');
 
   expect(services.routing.calculateRoutes).toHaveBeenCalledTimes(1);
   expect(services.routing.calculateRoutes.mock.calls[0]![0]).toMatchObject({
@@ -50,7 +50,7 @@ test('Calculate sends the stops, the default vehicle, avoid options and settings
 test('swapping reverses the stops', async () => {
   await renderPlanner();
 
-  await pressControl('button', 'Swap start and destination');
+  await press('button', 'Swap start and destination');
 
   expect(listStopLabels()).toEqual(['Start: Lindau', 'Stop 1: Hagnau', 'Destination: Konstanz']);
 });
@@ -68,9 +68,9 @@ test('a screen reader moves a stop with the actions of its handle', async () => 
 test('removing a stop can be undone', async () => {
   await renderPlanner();
 
-  await pressControl('button', 'Remove Hagnau');
+  await press('button', 'Remove Hagnau');
   expect(listStopLabels()).toHaveLength(2);
-  await pressControl('button', 'Undo');
+  await press('button', 'Undo');
 
   expect(listStopLabels()).toContain('Stop 1: Hagnau');
 });
@@ -86,7 +86,7 @@ test('a route with twelve stops takes no further stop', async () => {
 test('a cyclist is not offered toll, vignette and ferry options', async () => {
   await renderPlanner();
 
-  await pressControl('radio', 'Bicycle');
+  await press('radio', 'Bicycle');
 
   expect(screen.queryByRole('checkbox', { name: /Tolls|Vignettes|Ferries/ })).toBeNull();
   expect(screen.getByRole('checkbox', { name: 'Tunnels' })).toBeOnTheScreen();
@@ -98,10 +98,10 @@ test('saving an opened saved route updates it instead of adding a copy', async (
   act(() => openRouteInPlanner(route.request, route.id));
   await advanceTime();
 
-  await pressControl('checkbox', 'Ferries');
-  await pressControl('button', 'Calculate');
-  await pressControl('button', 'Save');
-  await pressControl('button', 'Save changes');
+  await press('checkbox', 'Ferries');
+  await press('button', 'Calculate');
+  await press('button', 'Save');
+  await press('button', 'Save changes');
 
   expect(screen.getByRole('button', { name: 'Saved' })).toBeOnTheScreen();
   expect(JSON.stringify(savedRoutes.getReplica()).match(/Lake tour/g)).toHaveLength(1);

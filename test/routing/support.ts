@@ -8,12 +8,6 @@ export const TRIP_STOPS = [
   { label: 'Lindau', lat: 47.55, lng: 9.69 },
 ];
 
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-  await advanceTime(10);
-}
-
 export async function typeSearchText(text: string) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
   await advanceTime(200);

@@ -2,8 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { getDefaultProfile, saveVehicle, useVehiclesStore } from '@/store/vehiclesStore';
 
-import { renderApp } from '../renderApp';
-import { pressControl } from './support';
+import { press, renderApp } from '../renderApp';
 
 function typeInto(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -11,17 +10,17 @@ function typeInto(label: string, text: string) {
 
 async function openNewVehicle() {
   await renderApp({ url: '/vehicles' });
-  await pressControl('button', 'Add vehicle');
+  await press('button', 'Add vehicle');
 }
 
 test('a decimal comma is accepted, and the first vehicle becomes the default', async () => {
   await openNewVehicle();
 
-  await pressControl('radio', 'Motorhome');
-  await pressControl('radio', 'Diesel');
+  await press('radio', 'Motorhome');
+  await press('radio', 'Diesel');
   typeInto('Consumption', '10,5');
   typeInto('Height', '2.9');
-  await pressControl('button', 'Save');
+  await press('button', 'Save');
 
   expect(screen.getByText('Diesel · 10.5 l/100 km · 2.9 m')).toBeOnTheScreen();
   expect(getDefaultProfile()).toMatchObject({ type: 'MOTORHOME', consumptionPer100: 10.5 });
@@ -52,7 +51,7 @@ test.each(['6,5,1', '0', '1e1'])(
     await openNewVehicle();
 
     typeInto('Consumption', text);
-    await pressControl('button', 'Save');
+    await press('button', 'Save');
 
     expect(screen.getByText('Enter a number from 0.5 to 100.')).toBeOnTheScreen();
     expect(useVehiclesStore.getState().vehicles).toEqual([]);
@@ -63,9 +62,9 @@ test('going back asks before typed values are discarded', async () => {
   await openNewVehicle();
   typeInto('Name', 'Golf');
 
-  await pressControl('button', 'Back');
+  await press('button', 'Back');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
-  await pressControl('button', 'Discard');
+  await press('button', 'Discard');
 
   expect(screen.getByText('No vehicles yet')).toBeOnTheScreen();
 });
@@ -74,10 +73,10 @@ test('deleting a vehicle can be undone', async () => {
   saveVehicle({ id: 'golf', name: 'Golf', profile: { type: 'CAR', fuelType: 'E10' } });
   await renderApp({ url: '/vehicles' });
 
-  await pressControl('button', /Golf/);
-  await pressControl('button', 'Delete vehicle');
+  await press('button', /Golf/);
+  await press('button', 'Delete vehicle');
   expect(screen.getByText('No vehicles yet')).toBeOnTheScreen();
-  await pressControl('button', 'Undo');
+  await press('button', 'Undo');
 
   expect(screen.getByRole('button', { name: /Golf/ })).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { NetworkError } from '@/api/errors';
 import { usePlaceStore } from '@/store/placeStore';
 import { addRecentPlace, useRecentsStore } from '@/store/recentsStore';
 
 import { createFakeRouting, createSearchResult } from '../fakes/fakeRouting';
-import { renderApp } from '../renderApp';
-import { pressControl, typeSearchText } from '../routing/support';
+import { getMapProps, press, renderApp } from '../renderApp';
+import { typeSearchText } from '../routing/support';
 
 const TOWN = createSearchResult({ name: 'Lindau' });
 const STATION = createSearchResult({ id: 'station-1', kind: 'FUEL', name: 'Seetank Lindau' });
@@ -36,7 +36,7 @@ test('choosing a station opens its sheet and keeps it as a recent search', async
   await renderSearch();
 
   await typeSearchText('seetank');
-  await pressControl('button', /Seetank/);
+  await press('button', /Seetank/);
 
   expect(usePlaceStore.getState().selectedPlace).toMatchObject({
     targetType: 'FUEL',
@@ -62,4 +62,16 @@ test('offline, matching recent searches remain available', async () => {
 
   expect(screen.getByRole('button', { name: /Überlingen/ })).toBeOnTheScreen();
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+test('a long press on the map opens the pressed position under its address', async () => {
+  await renderApp();
+
+  await act(async () => getMapProps().onLongPress({ lat: 47.7, lng: 9.2 }));
+
+  expect(usePlaceStore.getState().selectedPlace).toMatchObject({
+    label: 'Seestraße 1',
+    lat: 47.7,
+    lng: 9.2,
+  });
 });

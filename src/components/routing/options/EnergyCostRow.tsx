@@ -49,7 +49,7 @@ export function EnergyCostRow({
   if (energyCost === null || amount === null || pricePerUnit === null || !unit || !priceBasis)
     return null;
   const working = t('cost.working', {
-    amount: `${formatNumber(amount)}\u00A0${UNIT_SYMBOLS[unit]}`,
+    amount: `${formatNumber(amount, amount < 10 ? 2 : 1)}\u00A0${UNIT_SYMBOLS[unit]}`,
     price: `${formatMoney(pricePerUnit, isElectric ? 2 : 3)}/${UNIT_SYMBOLS[unit]}`,
   });
   return (

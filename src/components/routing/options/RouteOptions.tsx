@@ -20,7 +20,7 @@ import { RouteError } from './RouteError';
 import { RouteOptionsMap } from './RouteOptionsMap';
 import { SaveRouteButton } from './SaveRouteButton';
 
-const MAP_HEIGHT_RATIO = 0.38;
+const MAP_HEIGHT_RATIO = 0.37;
 const SIDE_PANEL_WIDTH = 380;
 const NO_OPTIONS: RouteOption[] = [];
 
@@ -55,6 +55,8 @@ export function RouteOptions({ request }: { request: RouteRequest }): ReactNode 
         }
       >
         <RouteOptionsMap
+          // A new map fits the route to its new size; a camera move would race the resize.
+          key={String(isLandscape)}
           stops={stops}
           options={options}
           selectedOption={selectedOption}

@@ -17,7 +17,7 @@ import {
   createLineFeature,
   createMarkerFeatures,
   findCalloutPosition,
-  formatCalloutDuration,
+  formatCompactDuration,
 } from './routeFeatures';
 import {
   createAlternativeLayers,
@@ -69,7 +69,7 @@ export function RouteOptionsMap({
     const callouts = options.map(({ id, durationS }, index) =>
       createPointFeature(calloutPositions[index]!, {
         optionId: id,
-        label: formatCalloutDuration(durationS),
+        label: formatCompactDuration(durationS),
         isSelected: id === selectedOption?.id,
       }),
     );

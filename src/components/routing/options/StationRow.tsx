@@ -24,7 +24,13 @@ function FuelPrice({
   const { t } = useTranslation('routing');
   const { formatPumpPrice, formatAge } = useFormatters();
   const { price, priceUpdatedAt, isPriceStale } = station;
-  if (price === null) return null;
+  if (price === null) {
+    return (
+      <Text variant="caption" color="secondary">
+        {t('stations.noPrice')}
+      </Text>
+    );
+  }
   const freshColor = isCheapest ? 'priceLow' : 'text';
   const note =
     isPriceStale && priceUpdatedAt
@@ -63,7 +69,9 @@ export function StationRow({ station, isCheapest, isStop, onAdd }: StationRowPro
   const { id, lat, lng, distanceAlongM, distanceFromRouteM } = station;
   const isFuel = 'price' in station;
   const notes = [
-    t('options.after', { distance: formatDistance(distanceAlongM) }),
+    distanceAlongM < MIN_NOTED_OFFSET_M
+      ? t('stations.atStart')
+      : t('options.after', { distance: formatDistance(distanceAlongM) }),
     distanceFromRouteM >= MIN_NOTED_OFFSET_M &&
       t('stations.offRoute', { distance: formatDistance(distanceFromRouteM) }),
   ];

@@ -6,6 +6,8 @@ import { createPointFeature, fromCoordinates, getDistanceM, type LatLng } from '
 
 const POLYLINE_PRECISION = 6;
 const SAMPLE_COUNT = 60;
+/** Callouts keep away from both ends of a line, where they would cover the markers. */
+const EXCLUDED_END_RATIO = 0.22;
 
 export type RouteLineFeature = Feature<LineString, { optionId: string }>;
 
@@ -26,7 +28,10 @@ export function findCalloutPosition(
   stops: LatLng[],
 ): LatLng {
   const obstacles = [...stops, ...lines.filter((other) => other !== line).flatMap(samplePoints)];
-  return samplePoints(line)
+  const points = samplePoints(line);
+  const endCount = Math.floor(points.length * EXCLUDED_END_RATIO);
+  return points
+    .slice(endCount, points.length - endCount)
     .map((point) => ({
       point,
       clearanceM: Math.min(...obstacles.map((obstacle) => getDistanceM(point, obstacle))),
@@ -34,8 +39,8 @@ export function findCalloutPosition(
     .reduce((best, candidate) => (candidate.clearanceM > best.clearanceM ? candidate : best)).point;
 }
 
-/** "45 min" or "2:05 h", which fit a callout. */
-export function formatCalloutDuration(durationS: number): string {
+/** "45 min" or "2:05 h", for narrow spaces. */
+export function formatCompactDuration(durationS: number): string {
   const minutes = Math.max(1, Math.round(durationS / 60));
   if (minutes < 60) return `${minutes} min`;
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')} h`;

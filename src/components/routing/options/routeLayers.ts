@@ -104,6 +104,7 @@ export function createMarkerLayers({ colors }: Theme): OverlayLayer[] {
         'text-font': ['Inter Bold'],
         'text-size': 12,
         'text-allow-overlap': true,
+        'text-ignore-placement': true,
       },
       paint: { 'text-color': colors.card },
     },
@@ -116,6 +117,7 @@ export function createMarkerLayers({ colors }: Theme): OverlayLayer[] {
         'icon-size': MAP_ICON_SIZE,
         'icon-anchor': 'bottom',
         'icon-allow-overlap': true,
+        'icon-ignore-placement': true,
       },
     },
   ];

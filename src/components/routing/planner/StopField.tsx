@@ -40,7 +40,7 @@ export function StopField({
 
   return (
     <View className="flex-1 py-1" style={{ height }}>
-      <View className="flex-1 flex-row items-center rounded-input bg-field">
+      <View className="flex-1 flex-row items-center rounded-input border border-separator/60 bg-field">
         <Pressable
           role="button"
           aria-label={`${roleName}: ${name}`}
