@@ -2,7 +2,9 @@
 
 import wayfill.auth.models
 import wayfill.borders.models
+import wayfill.camping.models
 import wayfill.chargers.models
+import wayfill.club_sites.models
 import wayfill.feedback.models
 import wayfill.feeds.models
 import wayfill.fuel.models

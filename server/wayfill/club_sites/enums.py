@@ -1,0 +1,8 @@
+from enum import StrEnum
+
+
+class ClubSiteKind(StrEnum):
+    BRANCH = "BRANCH"
+    TRAVEL_AGENCY = "TRAVEL_AGENCY"
+    SAFETY_CENTRE = "SAFETY_CENTRE"
+    MOBILITY_PARTNER = "MOBILITY_PARTNER"
