@@ -2,6 +2,7 @@
 
 from wayfill.auth.router import router as auth_router
 from wayfill.basemap.router import router as basemap_router
+from wayfill.best_value.router import router as best_value_router
 from wayfill.chargers.router import router as chargers_router
 from wayfill.coverage.router import router as coverage_router
 from wayfill.feedback.router import router as feedback_router
@@ -11,6 +12,7 @@ from wayfill.live.router import router as live_router
 from wayfill.members.router import router as members_router
 from wayfill.observability.router import router as observability_router
 from wayfill.pins.router import router as pins_router
+from wayfill.price_history.router import router as price_history_router
 from wayfill.routing.router import router as routing_router
 from wayfill.search.router import router as search_router
 from wayfill.sync.router import router as sync_router
@@ -21,11 +23,13 @@ MONITORING_ROUTERS = [health_router, observability_router]
 ROUTERS = [
     auth_router,
     basemap_router,
+    best_value_router,
     chargers_router,
     coverage_router,
     feedback_router,
     fuel_router,
     live_router,
+    price_history_router,
     members_router,
     pins_router,
     routing_router,

@@ -21,6 +21,9 @@ BENEFIT_OPERATORS = ("Seetank", "Alpina")
 
 TIME_ZONE = ZoneInfo("Europe/Berlin")
 PRICE_CHANGE_INTERVAL = timedelta(hours=3)
+HISTORY_DURATION = timedelta(days=90)
+# Elsewhere the history has one change a day, which keeps the first start short.
+DETAILED_HISTORY_CITY = "Konstanz"
 CHANGING_STATION_COUNT = 15
 STALE_PRICE_AGE = timedelta(days=3)
 # Of every 25 stations, the one at each of these indexes has only stale prices, or none.
@@ -62,8 +65,10 @@ def generate_price_rows(now: datetime, history: timedelta) -> Iterator[dict[str,
             "opening_hours": tags.get("opening_hours"),
         }
         last_change = _get_last_change(station, now - STALE_PRICE_AGE * station.is_stale)
-        for change_index in range(history // PRICE_CHANGE_INTERVAL + 1):
-            changed_at = last_change - change_index * PRICE_CHANGE_INTERVAL
+        is_detailed = columns["city"] == DETAILED_HISTORY_CITY
+        interval = PRICE_CHANGE_INTERVAL if is_detailed else timedelta(days=1)
+        for change_index in range(history // interval + 1):
+            changed_at = last_change - change_index * interval
             for fuel_type in station.mean_prices:
                 yield columns | {
                     "fuel_type": fuel_type,
@@ -100,6 +105,11 @@ def load_fuel_prices(connection: Connection, now: datetime) -> None:
         if change := changes.get(str(row["station_id"])):
             price = float(str(row["price"])) + change
             row.update(price=f"{price:.3f}", updated_at=now.isoformat(timespec="seconds"))
+    import_demo_text(connection, "fuel-csv", format_csv(rows), now)
+
+
+def load_fuel_history(connection: Connection, now: datetime) -> None:
+    rows = generate_price_rows(now - PRICE_CHANGE_INTERVAL, HISTORY_DURATION)
     import_demo_text(connection, "fuel-csv", format_csv(rows), now)
 
 

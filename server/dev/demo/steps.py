@@ -1,13 +1,14 @@
 """What loads the demo data. Each step takes a connection and the current time."""
 
 from dev.demo.chargers import load_charger_listings, load_charger_statuses
-from dev.demo.fuel import load_fuel_benefits, load_fuel_prices
+from dev.demo.fuel import load_fuel_benefits, load_fuel_history, load_fuel_prices
 from dev.demo.importing import load_extract
 from dev.demo.members import load_members
 
 INITIAL_STEPS = (
     load_extract,
     load_fuel_benefits,
+    load_fuel_history,
     load_charger_listings,
 )
 """Run once per database, in this order."""

@@ -27,8 +27,8 @@ from wayfill.fuel.schemas import FuelSort
 _ORIGIN = func.geography(
     func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double))
 )
-_DISTANCE_M = FuelStation.location.op("<->", return_type=Double)(_ORIGIN)
-_FRESH_SINCE = bindparam("fresh_since", type_=DateTime(timezone=True))
+DISTANCE_M = FuelStation.location.op("<->", return_type=Double)(_ORIGIN)
+FRESH_SINCE = bindparam("fresh_since", type_=DateTime(timezone=True))
 
 IS_IN_RADIUS: ColumnElement[bool] = func.ST_DWithin(
     FuelStation.location, _ORIGIN, bindparam("radius_m", type_=Double), false()
@@ -42,15 +42,16 @@ _PRICES_JSON = (
                 *(literal_column("'pricePerUnit'"), FuelPrice.price),
                 *(literal_column("'updatedAt'"), FuelPrice.updated_at),
                 *(literal_column("'level'"), FuelPrice.level),
-                *(literal_column("'isStale'"), FuelPrice.updated_at < _FRESH_SINCE),
+                *(literal_column("'isStale'"), FuelPrice.updated_at < FRESH_SINCE),
             ),
             type_=JSON,
         )
     )
     .where(FuelPrice.station_id == FuelStation.id)
+    .correlate(FuelStation)
     .scalar_subquery()
 )
-_STATION_COLUMNS = (
+STATION_COLUMNS = (
     FuelStation.id,
     FuelStation.name,
     FuelStation.operator,
@@ -65,19 +66,20 @@ _STATION_COLUMNS = (
     _PRICES_JSON.label("prices"),
 )
 
+RESOLVED_STATION_ID = (
+    select(FuelStationRecord.station_id)
+    .where(FuelStationRecord.id == bindparam("record_id"))
+    .scalar_subquery()
+)
+
 STATION_DETAIL = select(
-    *_STATION_COLUMNS,
+    *STATION_COLUMNS,
     select(func.array_agg(DataSource.attribution.distinct()))
     .join(FuelStationRecord, FuelStationRecord.source == DataSource.name)
     .where(FuelStationRecord.station_id == FuelStation.id, DataSource.attribution != "")
     .scalar_subquery()
     .label("attributions"),
-).where(
-    FuelStation.id
-    == select(FuelStationRecord.station_id)
-    .where(FuelStationRecord.id == bindparam("record_id"))
-    .scalar_subquery()
-)
+).where(FuelStation.id == RESOLVED_STATION_ID)
 
 NEARBY_OPERATORS = (
     select(
@@ -96,12 +98,12 @@ def build_list_statement(
     sort: FuelSort, parameter_names: tuple[str, ...]
 ) -> Select[*tuple[Any, ...]]:
     """One statement gives a page, the number of all results and their lowest fresh price."""
-    is_fresh = FuelPrice.updated_at >= _FRESH_SINCE
+    is_fresh = FuelPrice.updated_at >= FRESH_SINCE
     matches = (
         select(
             FuelStation.id,
             FuelPrice.price,
-            _DISTANCE_M.label("distance_m"),
+            DISTANCE_M.label("distance_m"),
             and_(
                 is_fresh, FuelPrice.price == func.min(FuelPrice.price).filter(is_fresh).over()
             ).label("is_cheapest"),
@@ -130,7 +132,7 @@ def build_list_statement(
     page = page_query.subquery("page")
     return (
         select(
-            *_STATION_COLUMNS,
+            *STATION_COLUMNS,
             page.c.price,
             page.c.distance_m,
             page.c.is_cheapest,

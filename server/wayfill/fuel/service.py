@@ -59,7 +59,7 @@ async def find_nearby_stations(
     has_more = len(rows) > query.limit
     return {
         "items": [
-            _describe_station(row, now)
+            describe_station(row, now)
             | {"distanceM": round(row["distance_m"]), "isCheapest": bool(row["is_cheapest"])}
             for row in page_rows
         ],
@@ -77,7 +77,7 @@ async def load_station(
     if row is None:
         raise NotFoundError("No fuel station has this id")
     return FuelStationDetail(
-        **_describe_station(row, now),
+        **describe_station(row, now),
         time_zone=row["time_zone"],
         weekly_hours=get_weekly_hours(row["opening_hours"], row["time_zone"], now),
         attributions=row["attributions"] or [],
@@ -95,7 +95,7 @@ def _get_area_parameters(query: FuelListQuery | FuelOperatorQuery) -> dict[str, 
     return {"lat": query.lat, "lng": query.lng, "radius_m": query.radius_km * 1000}
 
 
-def _describe_station(row: RowMapping, now: datetime) -> dict[str, Any]:
+def describe_station(row: RowMapping, now: datetime) -> dict[str, Any]:
     locality = " ".join(filter(None, (row["postcode"], row["city"])))
     open_status = get_open_status(row["opening_hours"], row["time_zone"], now)
     return {
