@@ -44,14 +44,20 @@ export function getNextStep({ route, stepIndex }: GuidanceState): RouteStep {
   return route.steps[stepIndex]!;
 }
 
+/** Entering and leaving a roundabout are presented as one maneuver, which ends at the exit. */
+export function getManeuverEndIndex(steps: readonly RouteStep[], stepIndex: number): number {
+  const isEntry =
+    steps[stepIndex]!.maneuver.type === 'ROUNDABOUT_ENTER' &&
+    steps[stepIndex + 1]?.maneuver.type === 'ROUNDABOUT_EXIT';
+  return isEntry ? stepIndex + 1 : stepIndex;
+}
+
 /** The maneuver after the next one, when it follows too closely to be read afterwards. */
 export function getFollowingStep(state: GuidanceState): RouteStep | null {
   const { steps } = state.route;
   const nextStep = getNextStep(state);
   if (nextStep.stop) return null;
-  // Entering and leaving a roundabout are presented as one maneuver.
-  const isEntry = steps[state.stepIndex + 1]?.maneuver.type === 'ROUNDABOUT_EXIT';
-  const lastIndex = state.stepIndex + (isEntry ? 1 : 0);
+  const lastIndex = getManeuverEndIndex(steps, state.stepIndex);
   const lastStep = steps[lastIndex]!;
   const followingStep = steps[lastIndex + 1];
   if (!followingStep) return null;

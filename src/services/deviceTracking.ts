@@ -8,11 +8,19 @@ import type { Position } from './location';
 import type { TrackingService } from './tracking';
 
 const TASK_NAME = 'navigation-location';
+const UPDATE_OPTIONS = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  distanceInterval: 0,
+};
 
 let listener: ((position: Position) => void) | null = null;
+let foregroundWatch: Location.LocationSubscription | null = null;
 
 async function stopTracking(): Promise<void> {
   listener = null;
+  foregroundWatch?.remove();
+  foregroundWatch = null;
   if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
     await Location.stopLocationUpdatesAsync(TASK_NAME);
   }
@@ -37,9 +45,7 @@ export const deviceTracking: TrackingService = {
   async start(onPosition, { title, body }) {
     listener = onPosition;
     await Location.startLocationUpdatesAsync(TASK_NAME, {
-      accuracy: Location.Accuracy.BestForNavigation,
-      timeInterval: 1000,
-      distanceInterval: 0,
+      ...UPDATE_OPTIONS,
       activityType: Location.ActivityType.OtherNavigation,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
@@ -50,6 +56,11 @@ export const deviceTracking: TrackingService = {
         killServiceOnDestroy: true,
       },
     });
+    // Android runs the task through its job scheduler, which can lag. Guidance ignores a fix
+    // that arrives a second time.
+    foregroundWatch = await Location.watchPositionAsync(UPDATE_OPTIONS, (location) =>
+      onPosition(toPosition(location)),
+    );
   },
   stop: stopTracking,
 };

@@ -17,6 +17,7 @@ jest.mock('expo-location', () => ({
   ActivityType: {},
   startLocationUpdatesAsync: jest.fn(async () => {}),
   stopLocationUpdatesAsync: jest.fn(async () => {}),
+  watchPositionAsync: async () => ({ remove: () => {} }),
   hasStartedLocationUpdatesAsync: async () => true,
 }));
 

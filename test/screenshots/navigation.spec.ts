@@ -31,9 +31,11 @@ test('guidance', async ({ app, locale }) => {
   await app.takeScreenshot('navigation-turn');
 
   await driveTo(route.tunnels[0]!.distanceM - 20, 27);
+  await app.waitForMap();
   await sendFixes(page, [createFixAt(route, progressM, 27)], true);
   await expect(page.getByText(navigation.notices.estimated)).toBeVisible();
-  await app.takeScreenshot('navigation-tunnel');
+  // The estimate moves the map every second, so it never settles.
+  await page.screenshot({ path: `screenshots/navigation-tunnel-${test.info().project.name}.png` });
 
   const exitStep = route.steps.findLast(({ maneuver }) => maneuver.lanes.length > 0)!;
   await driveTo(exitStep.distanceM - 180, 33);

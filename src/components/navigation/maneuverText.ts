@@ -1,3 +1,4 @@
+import { getManeuverEndIndex } from '@/guidance/progress';
 import type { Maneuver, RouteStep } from '@/guidance/route';
 import type { GuidanceState } from '@/guidance/state';
 import { getStopName } from '@/navigation/stopName';
@@ -16,9 +17,8 @@ function getRoadName({ signpost, streetNames }: Maneuver): string {
 /** What to look for at `step`: the stop, the road or the signpost, else the full instruction. */
 export function getManeuverText({ route }: GuidanceState, step: RouteStep): ManeuverText {
   if (step.stop) return { title: getStopName(step.stop), detail: null };
-  const nextManeuver = route.steps[route.steps.indexOf(step) + 1]?.maneuver;
   // A roundabout is named after the road that leaves it.
-  const maneuver = nextManeuver?.type === 'ROUNDABOUT_EXIT' ? nextManeuver : step.maneuver;
+  const { maneuver } = route.steps[getManeuverEndIndex(route.steps, route.steps.indexOf(step))]!;
   const road = getRoadName(maneuver);
   const destinations = maneuver.signpost?.destinations.slice(0, 3).join(', ') ?? '';
   return {

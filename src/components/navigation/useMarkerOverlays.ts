@@ -75,11 +75,11 @@ export function useMarkerOverlays(guidance: GuidanceState, showsVehicle: boolean
       ),
     [remainingStops],
   );
-  const vehicle = useMemo(() => {
-    if (!showsVehicle) return NO_FEATURES;
-    const pose = getVehiclePose(guidance);
-    return createPointFeature(pose, { bearingDeg: pose.bearingDeg });
-  }, [guidance, showsVehicle]);
+  const { lat, lng, bearingDeg } = getVehiclePose(guidance);
+  const vehicle = useMemo(
+    () => (showsVehicle ? createPointFeature({ lat, lng }, { bearingDeg }) : NO_FEATURES),
+    [showsVehicle, lat, lng, bearingDeg],
+  );
 
   return [
     { id: 'navigation-vehicle', data: vehicle, layers: vehicleLayers },

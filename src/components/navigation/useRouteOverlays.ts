@@ -1,8 +1,8 @@
 import type { LineLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { useMemo } from 'react';
 
-import { getNextStep } from '@/guidance/progress';
-import type { GuidanceRoute, RouteStep } from '@/guidance/route';
+import { getManeuverEndIndex } from '@/guidance/progress';
+import type { GuidanceRoute } from '@/guidance/route';
 import { getBearingBetween, getLineLength, getPointAt, sliceLine } from '@/guidance/routeLine';
 import type { GuidanceState } from '@/guidance/state';
 import type { MapOverlay, OverlayLayer } from '@/services/mapView';
@@ -54,12 +54,10 @@ function createSections({ line }: GuidanceRoute): MapOverlay['data'] {
   );
 }
 
-function createTurnArrow(
-  { line }: GuidanceRoute,
-  { distanceM, stop }: RouteStep,
-): MapOverlay['data'] {
+function createTurnArrow({ line, steps }: GuidanceRoute, stepIndex: number): MapOverlay['data'] {
+  const { distanceM, stop } = steps[stepIndex]!;
   if (stop) return createFeatureCollection([]);
-  const tipM = distanceM + ARROW_REACH_M;
+  const tipM = steps[getManeuverEndIndex(steps, stepIndex)]!.distanceM + ARROW_REACH_M;
   return createFeatureCollection([
     createLineFeature(sliceLine(line, distanceM - ARROW_REACH_M, tipM)),
     createPointFeature(getPointAt(line, tipM), {
@@ -96,8 +94,7 @@ const turnArrowLayers: OverlayLayer[] = [
 /** The route line with its driven part dimmed, and an arrow on the next maneuver. */
 export function useRouteOverlays(guidance: GuidanceState): MapOverlay[] {
   const { colors } = useTheme();
-  const { route, progressM } = guidance;
-  const nextStep = getNextStep(guidance);
+  const { route, progressM, stepIndex } = guidance;
   const sectionIndex = Math.floor(progressM / SECTION_LENGTH_M);
 
   const sections = useMemo(() => createSections(route), [route]);
@@ -122,7 +119,7 @@ export function useRouteOverlays(guidance: GuidanceState): MapOverlay[] {
     [route, progressM, sectionIndex],
   );
   const currentLayers = useMemo(() => createAheadLayers('current', colors), [colors]);
-  const turnArrow = useMemo(() => createTurnArrow(route, nextStep), [route, nextStep]);
+  const turnArrow = useMemo(() => createTurnArrow(route, stepIndex), [route, stepIndex]);
 
   return [
     { id: 'navigation-route', data: sections, layers: sectionLayers },
