@@ -20,7 +20,9 @@ const COST_PER_HEADING_ERROR_DEG = 0.25;
 interface SearchWindow {
   fromM: number;
   toM: number;
-  expectedM: number;
+  /** A match between these two distances has no progress error. */
+  minExpectedM: number;
+  maxExpectedM: number;
   maxOffsetM: number;
   maxHeadingErrorDeg: number;
 }
@@ -48,9 +50,14 @@ function findBestMatch(line: RouteLine, motion: Motion, search: SearchWindow): n
         : Math.abs(subtractAngles(motion.headingDeg, getBearing(start, end, ruler)));
     if (headingErrorDeg > search.maxHeadingErrorDeg) continue;
 
+    const progressErrorM = Math.max(
+      0,
+      search.minExpectedM - distanceM,
+      distanceM - search.maxExpectedM,
+    );
     const cost =
       offsetM +
-      Math.abs(distanceM - search.expectedM) * COST_PER_PROGRESS_ERROR_M +
+      progressErrorM * COST_PER_PROGRESS_ERROR_M +
       headingErrorDeg * COST_PER_HEADING_ERROR_DEG;
     if (cost < bestCost) {
       bestCost = cost;
@@ -75,14 +82,14 @@ export function matchNearProgress(
   const previous = lastMatch ?? motion;
   const elapsedS = getElapsedSeconds(previous, motion);
   const displacementM = getDistanceM(previous, motion);
-  const reachM = Math.min(
-    DETOUR_FACTOR * Math.max(displacementM, elapsedS * previous.speedMps),
-    elapsedS * MAX_PLAUSIBLE_SPEED_MPS,
-  );
+  // After a dropout on a winding road, the distance driven far exceeds the displacement.
+  const drivenM = Math.max(displacementM, elapsedS * previous.speedMps);
+  const reachM = Math.min(DETOUR_FACTOR * drivenM, elapsedS * MAX_PLAUSIBLE_SPEED_MPS);
   return findBestMatch(line, motion, {
     fromM: progressM - LOOK_BEHIND_M,
     toM: progressM + reachM + LOOK_AHEAD_MARGIN_M,
-    expectedM: progressM + displacementM,
+    minExpectedM: progressM + displacementM,
+    maxExpectedM: progressM + drivenM,
     maxOffsetM: OFF_ROUTE_DISTANCE_M,
     maxHeadingErrorDeg: 180,
   });
@@ -101,7 +108,8 @@ export function matchRejoin(
   return findBestMatch(line, motion, {
     fromM: range.fromM,
     toM: range.toM,
-    expectedM: progressM,
+    minExpectedM: progressM,
+    maxExpectedM: progressM,
     maxOffsetM: REJOIN_DISTANCE_M,
     maxHeadingErrorDeg: REJOIN_HEADING_ERROR_DEG,
   });

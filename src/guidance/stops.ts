@@ -8,8 +8,10 @@ import { getCurrentLeg, type GuidanceState, isGuiding } from './state';
 const ARRIVAL_RADIUS_M = 30;
 /** A longer gap between two fixes says nothing about the path between them. */
 const MAX_INTERPOLATION_GAP_S = 10;
-/** With more than this left of the leg, the route passes its stop on another carriageway or level. */
-const MAX_APPROACH_M = 500;
+/** With more than this left, the route passes its destination on another carriageway or level. */
+const MAX_DESTINATION_APPROACH_M = 500;
+/** Guidance continues after a stop, so completing one early would skip the maneuvers before it. */
+const MAX_STOP_APPROACH_M = 50;
 /** A vehicle that is slower than this beside its destination is parking, not passing. */
 const PARKING_SPEED_MPS = 3;
 /** The API accepts 12 waypoints, and the current position is one of them. */
@@ -42,7 +44,8 @@ function hasReachedStop(state: GuidanceState, previous: Motion | null, current: 
   const isDestination = leg.stop === state.remainingStops.at(-1);
   if (!isDestination && remainingM <= 0) return true;
   const isParking = isDestination && current.speedMps < PARKING_SPEED_MPS;
-  const isPassing = state.lastMatch === current && remainingM > MAX_APPROACH_M && !isParking;
+  const maxApproachM = isDestination ? MAX_DESTINATION_APPROACH_M : MAX_STOP_APPROACH_M;
+  const isPassing = state.lastMatch === current && remainingM > maxApproachM && !isParking;
   return (
     isAccurate(current) &&
     !isPassing &&

@@ -121,7 +121,8 @@ for (const towns of TRIPS) {
       const samples = simulateDrive(route, drive);
       const states = samples.map(({ state }) => state);
       const errorsM = samples
-        .filter(({ isClean }) => isClean)
+        // Arriving sets the progress to the end of the line.
+        .filter(({ isClean, state }) => isClean && state.status !== 'ARRIVED')
         .map(({ state, trueProgressM }) => Math.abs(state.progressM - trueProgressM));
       const promptKeys = removeRepeats(states.map(({ prompt }) => prompt)).map(
         (prompt) => `${prompt?.stepIndex}/${prompt?.stage}`,

@@ -22,7 +22,8 @@ test('acceptance check 7: 6 s at 100 m off the route shows Rerouting and a new m
 }) => {
   const { page } = app;
   const route = await startNavigation(app);
-  await driveAlong(page, route, 0, 3000);
+  // In the town centre, another street lies 100 m to the side.
+  await driveAlong(page, route, 0, 200);
   const maneuver = page.getByTestId('next-maneuver');
   const previousLabel = await maneuver.getAttribute('aria-label');
   // The banner is brief, so the page itself watches for it.
@@ -35,7 +36,7 @@ test('acceptance check 7: 6 s at 100 m off the route shows Rerouting and a new m
   });
 
   const newRoutePromise = waitForRoute(page);
-  const offRouteFix = createOffRouteFix(route, 3000, 100);
+  const offRouteFix = createOffRouteFix(route, 200, 100);
   await sendFixes(page, Array(6).fill(offRouteFix));
 
   await expect(page.locator('body')).toHaveAttribute('data-saw-rerouting', 'true');

@@ -69,6 +69,15 @@ test('progress catches up after a dropout that spans several steps', () => {
   expect(resumed).toMatchObject({ status: 'ACTIVE', stepIndex: 4 });
 });
 
+test('after a dropout across a U-turn, the heading selects the way back', () => {
+  // prettier-ignore
+  const state = drivePath(startGuidance(OUT_AND_BACK), [[0, 0], [0, 300]]);
+  const resumed = holdPosition({ ...state, now: state.now + 49_000 }, [0, 400], 1, {
+    headingDeg: 180,
+  });
+  expect(resumed.progressM).toBeCloseTo(800, -1);
+});
+
 describe('roundabout', () => {
   const roundabout = { exitNumber: 3, turnDegrees: 270, isClockwise: false };
   // prettier-ignore

@@ -34,7 +34,7 @@ export function FloatingNotice({
   return (
     <View
       role="alert"
-      className="min-h-11 max-w-full flex-row items-center gap-2 rounded-card bg-card py-2 pl-3 pr-3.5"
+      className="min-h-11 max-w-full flex-row items-center gap-2 rounded-card border border-separator bg-card py-2 pl-3 pr-3.5"
       style={floatingShadow}
     >
       <Icon icon={icon} color={color} size={20} />
@@ -89,7 +89,7 @@ export function GuidanceNotices({ guidance }: { guidance: GuidanceState }): Reac
       )}
       {routeNotices.length > 0 && (
         <View
-          className="flex-row items-center self-stretch rounded-card bg-card py-1 pl-1"
+          className="flex-row items-center self-stretch rounded-card border border-separator bg-card py-1 pl-1"
           style={floatingShadow}
         >
           <View role="alert" className="flex-1 gap-1">

@@ -43,12 +43,12 @@ export const LaneStrip = memo(function LaneStrip({
       accessible
       role="img"
       aria-label={t('lanes', { lanes: activeNumbers.join(', '), total: lanes.length })}
-      className="flex-row justify-center gap-1 bg-background/30 px-3 pt-1.5"
+      className="flex-row justify-center gap-1 bg-background/30 px-3 py-1.5"
     >
       {lanes.map((lane, index) => (
         <View
           key={index}
-          className={`h-[46px] w-11 shrink border-b-[3px] pb-1 ${lane.activeDirection ? 'border-text' : 'border-transparent'}`}
+          className={`h-11 w-11 shrink border-b-[3px] pb-1 ${lane.activeDirection ? 'border-text' : 'border-transparent'}`}
         >
           <LaneGlyph {...lane} />
         </View>

@@ -17,7 +17,8 @@ import { isMotorised } from '@/store/vehiclesStore';
 import { SpeedDisplay } from './SpeedDisplay';
 import type { CameraMode } from './useCameraMode';
 
-const BUTTON_SIZE = 52;
+/** The border separates a button from the dark map, on which its shadow does not show. */
+const BUTTON_PROPS = { size: 52, className: 'border border-separator' };
 
 interface MapControlsProps {
   guidance: GuidanceState;
@@ -52,7 +53,7 @@ export function MapControls({
             icon={isElectric ? Zap : Fuel}
             label={t(isElectric ? 'stations.chargersTitle' : 'stations.fuelTitle')}
             variant="floating"
-            size={BUTTON_SIZE}
+            {...BUTTON_PROPS}
             onPress={onShowStations}
           />
         )}
@@ -61,7 +62,7 @@ export function MapControls({
           label={t(isMuted ? 'controls.unmute' : 'controls.mute')}
           color={isMuted ? 'error' : 'text'}
           variant="floating"
-          size={BUTTON_SIZE}
+          {...BUTTON_PROPS}
           onPress={() => controller.setMuted(!isMuted)}
         />
         <IconButton
@@ -69,7 +70,7 @@ export function MapControls({
           label={t(isFollowing ? 'controls.overview' : 'controls.recentre')}
           variant={isFollowing ? 'floating' : 'primary'}
           filled={!isFollowing}
-          size={BUTTON_SIZE}
+          {...BUTTON_PROPS}
           onPress={() => onCameraModeChange(isFollowing ? 'overview' : 'follow')}
         />
       </View>

@@ -70,7 +70,10 @@ export function SpeedDisplay({ guidance }: { guidance: GuidanceState }): ReactNo
   const label = t(isSpeeding ? 'speed.tooFast' : 'speed.current', { speed: formatSpeed(speedKmh) });
 
   return (
-    <View className="items-center gap-1 rounded-full bg-card p-1" style={floatingShadow}>
+    <View
+      className="items-center gap-1 rounded-full border border-separator bg-card p-1"
+      style={floatingShadow}
+    >
       {limit !== null && <SpeedLimitSign limit={limit} />}
       <View
         accessible

@@ -14,7 +14,11 @@ import { floatingShadow } from '@/theme';
 
 export function PanelFrame({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View testID="trip-bar" className="rounded-sheet bg-card" style={floatingShadow}>
+    <View
+      testID="trip-bar"
+      className="rounded-sheet border border-separator bg-card"
+      style={floatingShadow}
+    >
       {children}
     </View>
   );
