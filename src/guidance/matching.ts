@@ -15,6 +15,10 @@ const REJOIN_HEADING_ERROR_DEG = 60;
 
 /** Candidate costs are in metres of lateral offset. */
 const COST_PER_PROGRESS_ERROR_M = 0.2;
+/** Decides between two passes over one road, in one direction, that are both plausible. */
+const COST_PER_SHORTFALL_M = 0.05;
+/** Caps that cost, so that it never outweighs the heading. */
+const MAX_SHORTFALL_M = 300;
 const COST_PER_HEADING_ERROR_DEG = 0.25;
 
 interface SearchWindow {
@@ -58,6 +62,8 @@ function findBestMatch(line: RouteLine, motion: Motion, search: SearchWindow): n
     const cost =
       offsetM +
       progressErrorM * COST_PER_PROGRESS_ERROR_M +
+      Math.min(MAX_SHORTFALL_M, Math.max(0, search.maxExpectedM - distanceM)) *
+        COST_PER_SHORTFALL_M +
       headingErrorDeg * COST_PER_HEADING_ERROR_DEG;
     if (cost < bestCost) {
       bestCost = cost;
