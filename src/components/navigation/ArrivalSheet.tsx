@@ -75,7 +75,7 @@ export function ArrivalSheet({ destination }: { destination: Stop }): ReactNode 
 
   return (
     <Sheet visible modal={false} title={t('arrival.title')} onClose={() => controller.end()}>
-      <Text color="secondary" numberOfLines={2} className="-mt-2">
+      <Text color="secondary" numberOfLines={2}>
         {favourite.label}
       </Text>
       <View className="flex-row flex-wrap gap-2">

@@ -7,17 +7,21 @@ import { Pressable, View } from 'react-native';
 
 import type { Schemas } from '@/api/client';
 import { PowerText } from '@/components/chargers/PowerText';
-import { getStationName } from '@/components/fuel/stationName';
 import { EmptyState, Icon, Notice, Section, Sheet, showToast, Text } from '@/components/ui';
 import type { GuidanceState } from '@/guidance/state';
 import { canAddStop } from '@/guidance/stops';
 import { useFormatters } from '@/hooks/useFormatters';
+import { i18n } from '@/i18n';
 import { useNavigationController } from '@/navigation/useNavigationController';
 import { useNavigationStore } from '@/store/navigationStore';
 
 const MAX_STATION_COUNT = 12;
 
 type Station = Schemas['FuelStationAlongRoute'] | Schemas['ChargerAlongRoute'];
+
+function getStationName({ name, operator }: Station): string {
+  return name ?? operator ?? i18n.t('routing:stations.unnamed');
+}
 
 function StationFigure({ station }: { station: Station }): ReactNode {
   const { formatAge, formatPumpPrice } = useFormatters();
