@@ -46,6 +46,9 @@ test('a pin opens the station with its prices', async ({ app, request }) => {
     params: { ...POSITION, radiusKm: 2, fuelType: 'E10', sort: 'price' },
   });
   const [station] = (await response.json()).items;
+  // Demo prices vary with the time, so at a lower zoom a neighbour's pin can win the collision.
+  await expect.poll(() => app.listMapFeatures('place-pins')).not.toEqual([]);
+  await app.moveMap(station, 16);
   await expect
     .poll(() => app.listMapFeatures('place-pins'))
     .toContainEqual(expect.objectContaining({ id: station.id }));
@@ -90,4 +93,45 @@ test('the list can be centred on a searched place', async ({ app }) => {
 
   await expect(page.getByRole('button', { name: 'Remove filter Bregenz' })).toBeVisible();
   await expect(page.getByTestId('place-row').filter({ hasText: 'Bregenz' }).first()).toBeVisible();
+});
+
+test('the operator sheet returns to the filter sheet, which can be reopened', async ({ app }) => {
+  const { page } = app;
+  const filterSheet = page.getByRole('dialog', { name: 'Filters' });
+  await app.open('/nearby', { position: POSITION });
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('button', { name: /^Operators/ }).click();
+  await page.getByRole('textbox', { name: 'Search operators' }).fill('rapi');
+  await page.getByRole('checkbox', { name: /Rapido/ }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('dialog', { name: 'Operators' })).toHaveCount(0);
+
+  // The backdrop.
+  await page.mouse.click(20, 20);
+  await expect(filterSheet).toHaveCount(0);
+  await page.getByRole('button', { name: 'Filters, 1 active' }).click();
+
+  await expect(filterSheet.getByRole('button', { name: /^Operators/ })).toContainText('Rapido');
+});
+
+test('Navigate shows a route with its duration and distance', async ({ app }) => {
+  const { page } = app;
+  await app.open('/nearby', { position: POSITION });
+  await page.getByTestId('place-row').first().click();
+
+  await page.getByRole('button', { name: 'Navigate' }).click();
+
+  await expect(page).toHaveURL(/\/navigation/);
+  await expect(
+    page
+      .getByText(/\d+\smin/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
+  await expect(
+    page
+      .getByText(/\d\skm/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
 });

@@ -82,7 +82,12 @@ function PresentedSheet({
   const [headerHeight, setHeaderHeight] = useState(68);
   const [footerHeight, setFooterHeight] = useState(74 + insets.bottom);
 
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    const sheet = modalRef.current;
+    sheet?.present();
+    // Without this, a sheet that is hidden before its first frame would stay in the portal.
+    return () => sheet?.dismiss();
+  }, []);
   useAndroidBack(onClose);
 
   return (
