@@ -79,10 +79,6 @@ export function PreviewMap(props: MapViewProps): ReactNode {
     map.on('contextmenu', (event) => handleLongPress(event));
     // Failed tiles are expected offline and must not open the development error overlay.
     map.on('error', ({ error }) => console.warn(error.message));
-    // End-to-end tests wait for this attribute before they read or capture the map.
-    const { dataset } = map.getContainer();
-    map.on('render', () => (dataset.mapIdle = 'false'));
-    map.on('idle', () => (dataset.mapIdle = String(drawnOverlays.current !== null)));
     mapRef.current = map;
     mountedMaps.add(map);
     return () => {
