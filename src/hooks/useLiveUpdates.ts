@@ -17,7 +17,7 @@ function invalidateChangedPlaces(queryClient: QueryClient, message: LiveMessage)
     void queryClient.invalidateQueries({
       queryKey: ['places', message.layer],
       predicate: ({ queryKey: [, , kind, id] }) =>
-        kind !== 'detail' || message.ids.includes(String(id)),
+        (kind !== 'detail' && kind !== 'history') || message.ids.includes(String(id)),
     });
   }
 }

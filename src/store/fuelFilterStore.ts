@@ -3,11 +3,12 @@ import { useMemo } from 'react';
 import type { FuelFilters } from '@/api/fuel';
 
 import { createFilterStore, type FilterStore } from './createFilterStore';
-import { updateSettings, useSettingsStore } from './settingsStore';
+import { updateSettings } from './settingsStore';
+import { useFillUp } from './useFillUp';
 
 const noFilters = { operators: [], benefitOnly: false, openNow: false };
 
-const store = createFilterStore<Omit<FuelFilters, 'fuelType'>>({
+const store = createFilterStore<Omit<FuelFilters, 'fuelType' | 'fillUp'>>({
   name: 'fuelFilters',
   version: 1,
   initialState: { sort: 'price', ...noFilters },
@@ -17,8 +18,8 @@ const store = createFilterStore<Omit<FuelFilters, 'fuelType'>>({
 export const fuelFilterStore: FilterStore<FuelFilters> = {
   useFilters() {
     const filters = store.useFilters();
-    const fuelType = useSettingsStore((settings) => settings.fuelType);
-    return useMemo(() => ({ ...filters, fuelType }), [filters, fuelType]);
+    const fillUp = useFillUp();
+    return useMemo(() => ({ ...filters, fillUp, fuelType: fillUp.fuelType }), [filters, fillUp]);
   },
   setFilters({ fuelType, ...changes }) {
     if (fuelType) updateSettings({ fuelType });

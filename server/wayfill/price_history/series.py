@@ -49,4 +49,5 @@ def compute_interval_means(
     known_s = integrate(np.isfinite(prices).astype(np.float64))
     is_complete = (known_s > 0) & np.isclose(known_s, np.diff(edges))
     means = np.full(len(known_s), np.nan)
-    return np.divide(integrate(np.nan_to_num(prices)), known_s, out=means, where=is_complete)
+    np.divide(integrate(np.nan_to_num(prices)), known_s, out=means, where=is_complete)
+    return means

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { FuelStation, FuelStationDetail } from '@/api/fuel';
+import { ValueVerdict } from '@/components/bestValue/ValueVerdict';
 import { DataCredits } from '@/components/places/DataCredits';
 import { OpeningHours } from '@/components/places/OpeningHours';
 import { OpenStatusText } from '@/components/places/OpenStatusText';
+import { PriceHistorySection } from '@/components/priceHistory/PriceHistorySection';
 
 import { BenefitBadge } from './BenefitBadge';
 import { PriceGrid } from './PriceGrid';
@@ -30,6 +32,8 @@ export function FuelDetails({ detail: station }: { detail: FuelStationDetail }):
   return (
     <>
       <FuelPreview item={station} />
+      <ValueVerdict stationId={station.id} />
+      <PriceHistorySection station={station} />
       <OpeningHours days={station.weeklyHours} />
       <DataCredits updatedAt={updateTimes.at(-1)} attributions={station.attributions} />
     </>

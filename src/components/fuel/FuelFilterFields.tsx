@@ -9,7 +9,7 @@ import type { FilterProps } from '@/components/places/types';
 import { Chip, ChipGroup, PickerSheet, Section, SwitchRow } from '@/components/ui';
 import { fuelFilterStore } from '@/store/fuelFilterStore';
 
-const SORT_ORDERS = ['price', 'distance'] as const;
+const SORT_ORDERS = ['price', 'distance', 'value'] as const;
 const { setFilters } = fuelFilterStore;
 
 export function FuelFilterFields({

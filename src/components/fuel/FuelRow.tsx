@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FuelFilters, FuelStation } from '@/api/fuel';
+import { SavingBadge } from '@/components/bestValue/SavingBadge';
 import { DistanceText } from '@/components/places/DistanceText';
 import { Monogram } from '@/components/places/Monogram';
 import { OpenStatusText } from '@/components/places/OpenStatusText';
@@ -48,6 +49,7 @@ export function FuelRow({ item: station, filters, target }: FuelRowProps): React
       <DistanceText distanceM={station.distanceM} />
       <OpenStatusText status={station.openStatus} />
       {isCheapest && <Badge label={t('cheapest')} color="priceLow" solid />}
+      {'saving' in station && <SavingBadge station={station} />}
       {station.benefitProgramme && <BenefitBadge />}
     </PlaceRow>
   );

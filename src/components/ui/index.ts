@@ -7,6 +7,7 @@ export * from './EmptyState';
 export * from './ErrorState';
 export * from './Icon';
 export * from './IconButton';
+export * from './Insight';
 export * from './ListRow';
 export * from './Notice';
 export * from './OfflineBadge';

@@ -99,6 +99,16 @@ export class App {
     await this.page.setViewportSize({ width: height, height: width });
   }
 
+  /** Drags the open sheet to its full height. */
+  async expandSheet(): Promise<void> {
+    const title = this.page.getByRole('dialog').getByRole('heading').first();
+    await title.hover();
+    const { x } = (await title.boundingBox())!;
+    await this.page.mouse.down();
+    await this.page.mouse.move(x, 10, { steps: 8 });
+    await this.page.mouse.up();
+  }
+
   /** Waits until a map is visible, has loaded its sources and does not move. */
   async waitForMap(): Promise<void> {
     await this.page.waitForFunction(() => {

@@ -6,6 +6,7 @@ export { default as favourites } from './favourites.json';
 export { default as fuel } from './fuel.json';
 export { default as map } from './map.json';
 export { default as navigation } from './navigation.json';
+export { default as prices } from './prices.json';
 export { default as routing } from './routing.json';
 export { default as search } from './search.json';
 export { default as settings } from './settings.json';
