@@ -3,7 +3,9 @@
 from wayfill.auth.router import router as auth_router
 from wayfill.basemap.router import router as basemap_router
 from wayfill.best_value.router import router as best_value_router
+from wayfill.camping.router import router as camping_router
 from wayfill.chargers.router import router as chargers_router
+from wayfill.club_sites.router import router as club_sites_router
 from wayfill.coverage.router import router as coverage_router
 from wayfill.feedback.router import router as feedback_router
 from wayfill.fuel.router import router as fuel_router
@@ -24,7 +26,9 @@ ROUTERS = [
     auth_router,
     basemap_router,
     best_value_router,
+    camping_router,
     chargers_router,
+    club_sites_router,
     coverage_router,
     feedback_router,
     fuel_router,

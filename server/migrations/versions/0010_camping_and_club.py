@@ -51,6 +51,12 @@ def upgrade() -> None:
         sa.Column("rating", sa.Double, nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
     )
+    op.create_table(
+        "pin_campsite_signatures",
+        sa.Column("id", sa.BigInteger, primary_key=True, autoincrement=False),
+        sa.Column("rollup_index", sa.SmallInteger, nullable=False),
+        sa.Column("kind", sa.Text, nullable=False),
+    )
     create_place_table(
         "club_sites",
         sa.Column("name", sa.Text, nullable=False),
@@ -61,5 +67,6 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("club_sites")
+    op.drop_table("pin_campsite_signatures")
     op.drop_table("campsite_ratings")
     op.drop_table("campsites")

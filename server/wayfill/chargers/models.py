@@ -10,8 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from wayfill.chargers.vocabulary import ConnectorStatus, PlugType
 from wayfill.database import Base
-
-LOCATION_SQL = "ST_SetSRID(ST_MakePoint(lng, lat), 4326)::geography"
+from wayfill.places.models import LOCATION_SQL
 
 
 class StoredConnector(TypedDict):

@@ -7,7 +7,8 @@ from pydantic import Field
 from wayfill.chargers.filters import ChargerFilters
 from wayfill.chargers.vocabulary import ConnectorStatus, PaymentMethod, PlugType
 from wayfill.opening_hours.schemas import OpeningDay, OpenStatus
-from wayfill.pagination import NearbyQuery, Page
+from wayfill.pagination import NearbyQuery
+from wayfill.places.nearby import CountedPage
 from wayfill.schemas import ApiModel, Position, ShortText
 
 
@@ -55,9 +56,8 @@ class ChargeStationListItem(ChargeStationSummary):
     distance_m: int
 
 
-class ChargeStationPage(Page[ChargeStationListItem]):
-    total_count: int = Field(description="Counted up to 200")
-    is_total_count_capped: bool
+class ChargeStationPage(CountedPage[ChargeStationListItem]):
+    pass
 
 
 class ChargeStationDetail(ChargeStationSummary):

@@ -3,7 +3,7 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, Double, Row, Select, func, select, tuple_
+from sqlalchemy import Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from wayfill.chargers import schemas
@@ -15,11 +15,10 @@ from wayfill.errors import NotFoundError
 from wayfill.feeds.models import DataSource
 from wayfill.opening_hours.service import get_open_status, get_weekly_hours
 from wayfill.opening_hours.time_zones import find_time_zone
-from wayfill.pagination import decode_cursor, encode_cursor
-from wayfill.schemas import ApiModel, ShortText
-from wayfill.spatial_index import build_box_condition, build_geography_point
+from wayfill.places.nearby import fetch_nearest_rows, measure_distance
+from wayfill.places.service import format_address
+from wayfill.spatial_index import build_geography_point
 
-MAX_TOTAL_COUNT = 200
 MAX_OPERATORS = 50
 NEARBY_OPERATOR_STATIONS = 300
 
@@ -50,11 +49,6 @@ _STATIONS = select(
 )
 
 
-class DistanceSortKey(ApiModel):
-    distance_m: float
-    id: ShortText
-
-
 def select_stations() -> Select[*tuple[Any, ...]]:
     """Select the columns that `build_summary` reads."""
     return _STATIONS
@@ -69,44 +63,16 @@ def build_summary(
 async def find_nearby_stations(
     connection: AsyncConnection, query: schemas.ChargerListQuery, now: datetime
 ) -> schemas.ChargeStationPage:
-    origin = build_geography_point(query.lat, query.lng)
-    radius_m = query.radius_km * 1000
-    distance_m = _measure_distance(origin)
-    conditions = [
-        build_box_condition(ChargeStation.location, origin, radius_m),
-        distance_m <= radius_m,
-        *build_charger_conditions(query),
+    nearest = await fetch_nearest_rows(
+        connection, ChargeStation.__table__, _STATIONS, build_charger_conditions(query), query
+    )
+    items = [
+        schemas.ChargeStationListItem(
+            **_describe_station(row, query, now), distance_m=round(row.distance_m)
+        )
+        for row in nearest.rows
     ]
-    statement = _STATIONS.add_columns(distance_m.label("distance_m")).where(*conditions)
-    if query.cursor is not None:
-        last = decode_cursor(query.cursor, DistanceSortKey)
-        # Code point order, as in the sort below.
-        sort_key = tuple_(distance_m, ChargeStation.id.collate("C"))
-        statement = statement.where(sort_key > (last.distance_m, last.id))
-    # The index returns rows by distance only, so equal distances are ordered here.
-    result = await connection.execute(
-        statement.order_by(distance_m).fetch(query.limit + 1, with_ties=True)
-    )
-    rows = sorted(result, key=lambda row: (row.distance_m, row.id))
-    page_rows = rows[: query.limit]
-
-    next_cursor = None
-    if len(rows) > query.limit:
-        last_row = page_rows[-1]
-        next_cursor = encode_cursor(DistanceSortKey(distance_m=last_row.distance_m, id=last_row.id))
-    is_only_page = next_cursor is None and query.cursor is None
-    total_count = len(rows) if is_only_page else await _count_stations(connection, conditions)
-    return schemas.ChargeStationPage(
-        items=[
-            schemas.ChargeStationListItem(
-                **_describe_station(row, query, now), distance_m=round(row.distance_m)
-            )
-            for row in page_rows
-        ],
-        next_cursor=next_cursor,
-        total_count=min(total_count, MAX_TOTAL_COUNT),
-        is_total_count_capped=total_count > MAX_TOTAL_COUNT,
-    )
+    return nearest.build_page(schemas.ChargeStationPage, items)
 
 
 async def load_station(
@@ -137,7 +103,9 @@ async def find_operators(
     """Search all operators, or list the nearby ones. Those with most stations nearby come first."""
     nearest = (
         select(ChargeStation.operator_key)
-        .order_by(_measure_distance(build_geography_point(query.lat, query.lng)))
+        .order_by(
+            measure_distance(ChargeStation.__table__, build_geography_point(query.lat, query.lng))
+        )
         .limit(NEARBY_OPERATOR_STATIONS)
         .subquery()
     )
@@ -162,18 +130,6 @@ async def find_operators(
     return schemas.ChargerOperatorList.model_validate({"items": rows.mappings().all()})
 
 
-def _measure_distance(origin: ColumnElement[Any]) -> ColumnElement[float]:
-    return ChargeStation.location.op("<->", return_type=Double)(origin)
-
-
-async def _count_stations(
-    connection: AsyncConnection, conditions: list[ColumnElement[bool]]
-) -> int:
-    """Count up to one more than `MAX_TOTAL_COUNT`, so that a dense area costs no more."""
-    matches = select(ChargeStation.id).where(*conditions).limit(MAX_TOTAL_COUNT + 1).subquery()
-    return (await connection.execute(select(func.count()).select_from(matches))).scalar_one()
-
-
 async def _load_attributions(connection: AsyncConnection, station_id: str) -> list[str]:
     rows = await connection.execute(
         select(DataSource.attribution, ChargerRecord.credit)
@@ -186,7 +142,6 @@ async def _load_attributions(connection: AsyncConnection, station_id: str) -> li
 
 def _describe_station(row: StationRow, filters: ChargerFilters, now: datetime) -> dict[str, Any]:
     clock = StatusClock(now, row.imported_at)
-    locality = " ".join(filter(None, (row.postcode, row.city)))
     return {
         **summarize_points(row.charge_points, filters, clock),
         "id": row.id,
@@ -195,7 +150,7 @@ def _describe_station(row: StationRow, filters: ChargerFilters, now: datetime) -
         "lat": row.lat,
         "lng": row.lng,
         "street": row.street,
-        "address": ", ".join(filter(None, (row.street, locality))) or None,
+        "address": format_address(row.street, row.postcode, row.city),
         "payment_methods": row.payment_methods,
         "connectors": group_connectors(row.charge_points, clock),
         "usage_cost": row.usage_cost,

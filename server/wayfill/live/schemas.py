@@ -4,7 +4,7 @@ from typing import Literal
 
 from wayfill.schemas import ApiModel, BoundingBox
 
-LiveLayer = Literal["fuel", "chargers", "traffic"]
+LiveLayer = Literal["fuel", "chargers", "camping", "clubSites", "traffic"]
 
 
 class WatchMessage(ApiModel):

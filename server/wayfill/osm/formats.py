@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator
 
 from wayfill.borders.importing import BORDERS_OSM_STEP
+from wayfill.camping.importing import CAMPING_OSM_STEP
 from wayfill.chargers.formats import CHARGERS_OSM_STEP
 from wayfill.feeds.files import FeedFiles
 from wayfill.feeds.formats import FeedFormat
@@ -18,6 +19,7 @@ OSM_STEPS: tuple[OsmStep, ...] = (
     BORDERS_OSM_STEP,
     FUEL_OSM_STEP,
     CHARGERS_OSM_STEP,
+    CAMPING_OSM_STEP,
     ROADS_OSM_STEP,
     SEARCH_OSM_STEP,
 )

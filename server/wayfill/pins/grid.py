@@ -13,10 +13,11 @@ from typing import Any, NamedTuple
 from sqlalchemy import Column, ColumnElement, FromClause, Select, and_, any_, func, select, true
 from sqlalchemy.sql import visitors
 
+from wayfill.camping.models import Campsite
 from wayfill.chargers.models import ChargeStation
 from wayfill.fuel.models import FuelStation
 from wayfill.pins.cells import CellRange
-from wayfill.pins.models import ChargerSignature, FuelSignature, GridCell
+from wayfill.pins.models import CampsiteSignature, ChargerSignature, FuelSignature, GridCell
 
 MICRODEGREES_PER_DEGREE = 1e6
 # Only every second level is stored; a cell of another level is the sum of its four children.
@@ -56,7 +57,13 @@ CHARGER_GRID = Grid(
         Rollup(("plug_powers", "payment_methods", "operator_key"), 10),
     ),
 )
-GRIDS = (FUEL_GRID, CHARGER_GRID)
+CAMPING_GRID = Grid(
+    "camping",
+    Campsite.__table__,
+    CampsiteSignature.__table__,
+    (Rollup(("kind",), 10),),
+)
+GRIDS = (FUEL_GRID, CHARGER_GRID, CAMPING_GRID)
 
 
 def select_grid_clusters(

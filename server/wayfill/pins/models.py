@@ -38,13 +38,13 @@ class GridMember(Base):
 class SignatureColumns:
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True, autoincrement=False)
     rollup_index: Mapped[int] = mapped_column(SmallInteger)
-    operator_key: Mapped[str | None]
 
 
 class FuelSignature(SignatureColumns, Base):
     __tablename__ = "pin_fuel_signatures"
     __table_args__ = (Index(None, "rollup_index", "operator_key"),)
 
+    operator_key: Mapped[str | None]
     benefit_programme: Mapped[bool | None]
 
 
@@ -52,5 +52,12 @@ class ChargerSignature(SignatureColumns, Base):
     __tablename__ = "pin_charger_signatures"
     __table_args__ = (Index(None, "rollup_index", "operator_key"),)
 
+    operator_key: Mapped[str | None]
     plug_powers: Mapped[dict[str, float] | None] = mapped_column(JSONB)
     payment_methods: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
+
+
+class CampsiteSignature(SignatureColumns, Base):
+    __tablename__ = "pin_campsite_signatures"
+
+    kind: Mapped[str]

@@ -29,6 +29,16 @@ LINKED_KINDS = (
         "SELECT id, name, operator, street, postcode, city, lat, lng FROM charge_stations",
         importance=0.15,
     ),
+    LinkedKind(
+        SearchKind.CAMPSITE,
+        "camping",
+        "SELECT id, name, NULL, street, postcode, city, lat, lng FROM campsites",
+    ),
+    LinkedKind(
+        SearchKind.CLUB_SITE,
+        "club_sites",
+        "SELECT id, name, NULL, street, postcode, city, lat, lng FROM club_sites",
+    ),
 )
 
 
