@@ -14,6 +14,7 @@ from wayfill.live.router import router as live_router
 from wayfill.members.router import router as members_router
 from wayfill.observability.router import router as observability_router
 from wayfill.pins.router import router as pins_router
+from wayfill.plans.router import router as plans_router
 from wayfill.price_history.router import router as price_history_router
 from wayfill.routing.router import router as routing_router
 from wayfill.search.router import router as search_router
@@ -36,6 +37,7 @@ ROUTERS = [
     price_history_router,
     members_router,
     pins_router,
+    plans_router,
     routing_router,
     search_router,
     sync_router,
