@@ -1,6 +1,7 @@
 """What loads the demo data. Each step takes a connection and the current time."""
 
 from dev.demo.chargers import load_charger_listings, load_charger_statuses
+from dev.demo.club import load_campsite_ratings, load_club_sites
 from dev.demo.fuel import load_fuel_benefits, load_fuel_history, load_fuel_prices
 from dev.demo.importing import load_extract
 from dev.demo.members import load_members
@@ -10,6 +11,8 @@ INITIAL_STEPS = (
     load_fuel_benefits,
     load_fuel_history,
     load_charger_listings,
+    load_club_sites,
+    load_campsite_ratings,
 )
 """Run once per database, in this order."""
 

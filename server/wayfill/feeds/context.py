@@ -9,6 +9,7 @@ from typing import Any
 
 from sqlalchemy import Connection, CursorResult, text
 
+from wayfill.feeds.errors import FeedError
 from wayfill.feeds.records import Rejection
 
 MAX_REJECTION_SAMPLES = 100
@@ -23,6 +24,10 @@ class ImportOptions:
     """Credit shown in the app. Defaults to the source's last one, then to the format's."""
     is_demo: bool = False
     allow_mass_deletion: bool = False
+    is_partial: bool = False
+    """Keeps the stored rows that the input lacks. Only the formats of uploads support it."""
+    is_strict: bool = False
+    """Raises `RejectedRecordsError` if any record is rejected."""
     report_progress: Callable[[str], None] = lambda message: None
 
 
@@ -34,6 +39,8 @@ class ImportReport:
     rejected_counts: Counter[str] = field(default_factory=Counter)
     """Skipped records by reason."""
     rejection_samples: list[Rejection] = field(default_factory=list)
+    deleted_counts: Counter[str] = field(default_factory=Counter)
+    """Stored rows that the input lacks, by `StagingTable.label`."""
 
     def add_rejection(self, rejection: Rejection) -> None:
         self.rejected_counts[rejection.reason] += 1
@@ -45,6 +52,14 @@ class ImportReport:
         if record_count:
             self.imported_counts[label] -= record_count
             self.rejected_counts[reason] += record_count
+
+
+class RejectedRecordsError(FeedError):
+    """A strict import has invalid records, which `report` lists."""
+
+    def __init__(self, report: ImportReport) -> None:
+        super().__init__(f"the input has {report.rejected_counts.total():,} error(s)")
+        self.report = report
 
 
 @dataclass

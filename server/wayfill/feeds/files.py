@@ -13,6 +13,8 @@ from wayfill.feeds.errors import FileFormatError
 
 GZIP_SIGNATURE = b"\x1f\x8b"
 ZIP_SIGNATURE = b"PK\x03\x04"
+# Excel and OpenDocument workbooks are zip archives with one of these members.
+WORKBOOK_MEMBERS = frozenset({"[Content_Types].xml", "META-INF/manifest.xml"})
 BUFFER_BYTES = 64 * 1024
 
 
@@ -67,6 +69,8 @@ def _open_members(file: BinaryIO, max_bytes: int) -> Iterator[IO[bytes] | gzip.G
             yield member
     elif signature == ZIP_SIGNATURE:
         with zipfile.ZipFile(file) as archive:
+            if not WORKBOOK_MEMBERS.isdisjoint(archive.namelist()):
+                raise FileFormatError("the file is a workbook; save it as CSV in UTF-8")
             entries = [
                 entry
                 for entry in archive.infolist()

@@ -27,6 +27,8 @@ class ImportTarget:
     """Merges of targets with the same name run one at a time."""
     tables: tuple[StagingTable, ...]
     merge: ImportStep
+    check: ImportStep = lambda context: None
+    """Rejects staged records that conflict with each other or with stored data."""
 
 
 @dataclass(frozen=True, kw_only=True)

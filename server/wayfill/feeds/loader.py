@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from wayfill.feeds.context import ImportContext
+from wayfill.feeds.context import ImportContext, RejectedRecordsError
 from wayfill.feeds.errors import FeedError
 from wayfill.feeds.formats import FeedFormat
 from wayfill.feeds.records import ParsedItem, Record, Rejection
@@ -29,7 +29,6 @@ def load_items(
     for table in tables:
         create_staging_table(context.connection, table)
     _stage_items(context, tables, items)
-    _refuse_empty_input(context, feed_format)
 
     for table in tables:
         duplicate_count = delete_duplicates(context.connection, table)
@@ -42,6 +41,10 @@ def load_items(
         context.execute(
             "SELECT pg_advisory_xact_lock(hashtextextended(:key, 0))", key=f"merge:{target_name}"
         )
+    for target in feed_format.targets:
+        target.check(context)
+    _refuse_rejections_if_strict(context)
+    _refuse_empty_input(context, feed_format)
     for target in feed_format.targets:
         context.options.report_progress(f"Merging {target.name}")
         target.merge(context)
@@ -73,6 +76,11 @@ def _stage_items(
             flush_batch(type(item))
     for record_type in batches:
         flush_batch(record_type)
+
+
+def _refuse_rejections_if_strict(context: ImportContext) -> None:
+    if context.options.is_strict and context.report.rejected_counts:
+        raise RejectedRecordsError(context.report)
 
 
 def _refuse_empty_input(context: ImportContext, feed_format: FeedFormat) -> None:

@@ -18,11 +18,14 @@ class Rejection:
     locator: str
     column: str | None = None
     value: str | None = None
+    row_number: int | None = None
 
     @classmethod
-    def from_error(cls, error: RecordError, locator: str) -> "Rejection":
+    def from_error(
+        cls, error: RecordError, locator: str, row_number: int | None = None
+    ) -> "Rejection":
         value = None if error.value is None else str(error.value)[:MAX_VALUE_LENGTH]
-        return cls(error.reason, locator, error.column, value)
+        return cls(error.reason, locator, error.column, value, row_number)
 
     def __str__(self) -> str:
         value = "" if self.value is None else f": {self.value!r}"

@@ -9,12 +9,20 @@ from wayfill.osm.formats import OSM_FORMAT
 from wayfill.pins.grid_refresh import refresh_imported_grids
 from wayfill.routing.roads.importing import rebuild_border_crossings
 from wayfill.search.linked_places import index_linked_places
+from wayfill.uploads.formats.campsite_ratings import CAMPSITE_RATINGS_FORMAT
+from wayfill.uploads.formats.club_sites import CLUB_SITES_FORMAT
+from wayfill.uploads.formats.members import MEMBERS_FORMAT
+from wayfill.uploads.formats.toll_tariffs import TOLL_TARIFFS_FORMAT
 
 FORMATS: tuple[FeedFormat, ...] = (
     OSM_FORMAT,
     BORDERS_FORMAT,
     *FUEL_FORMATS,
     *CHARGER_FORMATS,
+    CLUB_SITES_FORMAT,
+    CAMPSITE_RATINGS_FORMAT,
+    MEMBERS_FORMAT,
+    TOLL_TARIFFS_FORMAT,
 )
 
 POST_IMPORT_STEPS: tuple[ImportStep, ...] = (

@@ -29,6 +29,8 @@ def delete_missing_rows(context: ImportContext, table_name: str, staged: Staging
 
     `table_name` has the columns `id` and `source`; `staged` has the column `id`.
     """
+    if context.options.is_partial:
+        return 0
     existing_count = context.execute(
         f"SELECT count(*) FROM {table_name} WHERE source = :source"
     ).scalar_one()
@@ -39,6 +41,7 @@ def delete_missing_rows(context: ImportContext, table_name: str, staged: Staging
     refuse_mass_deletion(
         context, staged.label, deleted_count=deleted_count, existing_count=existing_count
     )
+    context.report.deleted_counts[staged.label] += deleted_count
     return deleted_count
 
 

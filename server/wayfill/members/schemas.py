@@ -8,7 +8,8 @@ from wayfill.auth.schemas import EmailAddress
 from wayfill.schemas import ApiModel, RequiredShortText
 
 # Printable ASCII, which Code 128 encodes. Longer values get too dense to scan from a phone.
-BarcodeValue = Annotated[str, StringConstraints(pattern=r"^[ -~]{1,24}$")]
+MAX_BARCODE_LENGTH = 24
+BarcodeValue = Annotated[str, StringConstraints(pattern=rf"^[ -~]{{1,{MAX_BARCODE_LENGTH}}}$")]
 
 
 class MembershipDetails(ApiModel):

@@ -2,19 +2,25 @@
 
 import csv
 import io
+import re
 from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass
 from itertools import islice
-from typing import BinaryIO, NamedTuple
+from typing import BinaryIO, NamedTuple, cast
 
 from wayfill.feeds.errors import FileFormatError, RecordError
-from wayfill.feeds.records import ParsedItem, Rejection
+from wayfill.feeds.records import MAX_VALUE_LENGTH, ParsedItem, Rejection
 
 MAX_HEADER_LINE_NUMBER = 30
 MAX_LINE_LENGTH = 1_000_000
 
-type CsvRow = dict[str, str]
-"""Cells by case-folded column name."""
+
+class CsvRow(dict[str, str]):
+    """Cells by case-folded column name."""
+
+    __slots__ = ("number",)
+    number: int
+    """As a spreadsheet counts rows: a cell with line breaks does not start a new one."""
 
 
 @dataclass(frozen=True)
@@ -26,6 +32,9 @@ class CsvLayout:
     """If a header without quotes has one of these, quotation marks in rows are literal text."""
     repair_row: Callable[[list[str]], list[str]] | None = None
     """Applied to rows with more cells than the header."""
+    template_columns: tuple[str, ...] = ()
+    """All columns of a file that people edit. Its header may have spaces for underscores, and its
+    rows may omit empty cells at their end."""
 
 
 class _Dialect(NamedTuple):
@@ -62,7 +71,7 @@ class _LineReader(Iterator[str]):
 def parse_csv(
     stream: BinaryIO, layout: CsvLayout, parse_row: Callable[[CsvRow], Iterable[ParsedItem]]
 ) -> Iterator[ParsedItem]:
-    """Yield the items of `parse_row` for each row, or a rejection if it raises `RecordError`."""
+    """Yield the items of `parse_row` for each row, or a rejection per `RecordError` raised."""
     lines = _LineReader(stream)
     try:
         yield from _parse_rows(lines, _find_header(lines, layout), layout, parse_row)
@@ -83,10 +92,10 @@ def _find_header(lines: _LineReader, layout: CsvLayout) -> _Header:
     for line in islice(lines, MAX_HEADER_LINE_NUMBER):
         for dialect in dialects:
             cells = next(_read_cells([line], dialect, is_strict=False), [])
-            columns = [cell.strip().casefold() for cell in cells]
+            columns = [_normalize_column(cell, layout) for cell in cells]
             missing = [name for name in layout.required_columns if name not in columns]
             if not missing:
-                _check_unique_columns(columns, layout)
+                _check_columns(columns, layout)
                 return _Header(columns, dialect)
             fewest_missing = min(fewest_missing, missing, key=len)
     raise FileFormatError(
@@ -95,8 +104,24 @@ def _find_header(lines: _LineReader, layout: CsvLayout) -> _Header:
     )
 
 
-def _check_unique_columns(columns: list[str], layout: CsvLayout) -> None:
-    for name in layout.required_columns:
+def _normalize_column(cell: str, layout: CsvLayout) -> str:
+    name = cell.strip().casefold()
+    for template_column in layout.template_columns:
+        if re.sub(r"[\W_]", "", name) == template_column.replace("_", ""):
+            return template_column
+    return name
+
+
+def _check_columns(columns: list[str], layout: CsvLayout) -> None:
+    absent = [name for name in layout.template_columns if name not in columns]
+    unknown = [name for name in columns if name and name not in layout.template_columns]
+    # Otherwise a misspelt optional column would be dropped without notice.
+    if absent and unknown:
+        raise FileFormatError(
+            f"the header has the unknown column {unknown[0][:MAX_VALUE_LENGTH]!r} and lacks "
+            f"{', '.join(absent)}; rename or remove that column, or add the missing ones"
+        )
+    for name in (*layout.required_columns, *layout.template_columns):
         if columns.count(name) > 1:
             raise FileFormatError(f"the header has the column {name} more than once")
 
@@ -118,21 +143,31 @@ def _parse_rows(
     parse_row: Callable[[CsvRow], Iterable[ParsedItem]],
 ) -> Iterator[ParsedItem]:
     has_rows = False
-    for cells in _read_cells(lines, header.dialect, is_strict=True):
+    rows = _read_cells(lines, header.dialect, is_strict=True)
+    for row_number, cells in enumerate(rows, start=lines.line_number + 1):
         if not any(map(str.strip, cells)):
             continue
         has_rows = True
         try:
-            yield from list(parse_row(_build_row(cells, header.columns, layout)))
-        except RecordError as error:
-            is_cut_short = len(cells) < len(header.columns) or error.column == header.columns[-1]
-            if is_cut_short and not lines.last_line.endswith(("\n", "\r")):
-                raise FileFormatError(
-                    f"the file is truncated in line {lines.line_number}: {error.reason}"
-                ) from error
-            yield Rejection.from_error(error, f"line {lines.line_number}")
+            row = _build_row(cells, header.columns, layout)
+            row.number = row_number
+            yield from list(parse_row(row))
+        except* RecordError as group:
+            for error in cast("tuple[RecordError, ...]", group.exceptions):
+                _check_truncation(error, cells, header.columns, lines, layout)
+                yield Rejection.from_error(error, f"line {lines.line_number}", row_number)
     if not has_rows:
         raise FileFormatError("the file has a header but no rows")
+
+
+def _check_truncation(
+    error: RecordError, cells: list[str], columns: list[str], lines: _LineReader, layout: CsvLayout
+) -> None:
+    # In a file that people edit, an invalid last cell is more likely a typing error.
+    is_last_cell_cut = error.column == columns[-1] and not layout.template_columns
+    is_cut_short = len(cells) < len(columns) or is_last_cell_cut
+    if is_cut_short and not lines.last_line.endswith(("\n", "\r")):
+        raise FileFormatError(f"the file is truncated in line {lines.line_number}: {error.reason}")
 
 
 def _build_row(cells: list[str], columns: list[str], layout: CsvLayout) -> CsvRow:
@@ -141,6 +176,19 @@ def _build_row(cells: list[str], columns: list[str], layout: CsvLayout) -> CsvRo
             cells = cells[: len(columns)]
         elif layout.repair_row is not None:
             cells = layout.repair_row(cells)
+    if layout.template_columns:
+        cells = cells + [""] * (len(columns) - len(cells))
+        # An unquoted decimal comma shifts a value into the empty columns that spreadsheets append.
+        if len(cells) > len(columns) or (not columns[-1] and _has_unnamed_value(cells, columns)):
+            raise RecordError(
+                "row has a value after the header's last column; "
+                "a cell that contains the delimiter needs quotation marks"
+            )
     if len(cells) != len(columns):
         raise RecordError(f"row does not have the header's {len(columns)} cells", len(cells))
-    return dict(zip(columns, cells, strict=True))
+    return CsvRow(zip(columns, cells, strict=True))
+
+
+def _has_unnamed_value(cells: list[str], columns: list[str]) -> bool:
+    last_named_index = max(index for index, name in enumerate(columns) if name)
+    return any(map(str.strip, cells[last_named_index + 1 :]))
