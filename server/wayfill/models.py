@@ -14,7 +14,8 @@ import wayfill.rate_limits.models
 import wayfill.routing.roads.models
 import wayfill.search.models
 import wayfill.sync.models
-import wayfill.tolls.models  # noqa: F401
+import wayfill.tolls.models
+import wayfill.traffic.models  # noqa: F401
 from wayfill.database import Base
 
 metadata = Base.metadata

@@ -19,6 +19,7 @@ from wayfill.price_history.router import router as price_history_router
 from wayfill.routing.router import router as routing_router
 from wayfill.search.router import router as search_router
 from wayfill.sync.router import router as sync_router
+from wayfill.traffic.router import router as traffic_router
 
 # Probes and scrapers call these, so no rate limit applies.
 MONITORING_ROUTERS = [health_router, observability_router]
@@ -41,4 +42,5 @@ ROUTERS = [
     routing_router,
     search_router,
     sync_router,
+    traffic_router,
 ]

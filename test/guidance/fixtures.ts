@@ -90,6 +90,16 @@ export function createOption(
       endIndex,
       ...measureSpan(stopIndexes[index]!, endIndex),
     })),
+    trafficDelayS: 0,
+    incidents: [],
+    flow: [],
+    sections: [
+      {
+        endIndex: points.length - 1,
+        durationS: measureSpan(0, points.length - 1).durationS,
+        isRamp: false,
+      },
+    ],
     speedLimits: [],
     tunnels: [],
     fuelStations: [],

@@ -5,6 +5,7 @@ from wayfill.routing.candidate import Candidate
 from wayfill.routing.energy import compute_segment_energies
 from wayfill.routing.labels import assign_labels, select_options
 from wayfill.routing.schemas.request import VehicleProfile
+from wayfill.routing.traffic.effects import build_empty_effects
 
 
 def compute_energy(route, fuel_type="E10"):
@@ -13,7 +14,9 @@ def compute_energy(route, fuel_type="E10"):
 
 def build_candidate(*roads):
     route = build_route(*roads)
-    return Candidate(route, np.full(len(roads), "DE"), [], {}, compute_energy(route))
+    return Candidate(
+        route, build_empty_effects(route), np.full(len(roads), "DE"), [], {}, compute_energy(route)
+    )
 
 
 def test_eco_is_neither_the_fastest_nor_the_shortest():

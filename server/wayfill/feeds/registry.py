@@ -9,6 +9,7 @@ from wayfill.osm.formats import OSM_FORMAT
 from wayfill.pins.grid_refresh import refresh_imported_grids
 from wayfill.routing.roads.importing import rebuild_border_crossings
 from wayfill.search.linked_places import index_linked_places
+from wayfill.traffic.formats import TRAFFIC_FORMATS
 from wayfill.uploads.formats.campsite_ratings import CAMPSITE_RATINGS_FORMAT
 from wayfill.uploads.formats.club_sites import CLUB_SITES_FORMAT
 from wayfill.uploads.formats.members import MEMBERS_FORMAT
@@ -23,6 +24,7 @@ FORMATS: tuple[FeedFormat, ...] = (
     CAMPSITE_RATINGS_FORMAT,
     MEMBERS_FORMAT,
     TOLL_TARIFFS_FORMAT,
+    *TRAFFIC_FORMATS,
 )
 
 POST_IMPORT_STEPS: tuple[ImportStep, ...] = (

@@ -20,7 +20,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import InstrumentedAttribute
 
 from wayfill.geometry import EARTH_RADIUS_M
-from wayfill.routing.geometry import FloatArray, IndexArray
+from wayfill.routing.geometry import FloatArray, IndexArray, expand_ranges
 from wayfill.routing.route import Route
 
 CORRIDOR_RADIUS_M = 2000
@@ -70,19 +70,21 @@ def split_into_pieces(routes: Sequence[Route]) -> list[bytes]:
         simplified = shapely.simplify(line, PIECE_TOLERANCE_DEGREES, preserve_topology=False)
         if simplified.length > 0:
             line = simplified.segmentize(MAX_PIECE_SEGMENT_DEGREES)
-        points = shapely.get_coordinates(line)
-        starts = np.arange(0, len(points) - 1, SEGMENTS_PER_PIECE)[:, None]
-        indexes = np.minimum(starts + np.arange(SEGMENTS_PER_PIECE + 1), len(points) - 1)
-        pieces += np.asarray(shapely.to_wkb(shapely.linestrings(points[indexes]))).tolist()
+        pieces += encode_pieces(shapely.get_coordinates(line), SEGMENTS_PER_PIECE)
     return list(dict.fromkeys(pieces))
+
+
+def encode_pieces(points: FloatArray, segments_per_piece: int) -> list[bytes]:
+    """Return consecutive parts of the line through `points` as WKB."""
+    starts = np.arange(0, len(points) - 1, segments_per_piece)[:, None]
+    indexes = np.minimum(starts + np.arange(segments_per_piece + 1), len(points) - 1)
+    return list(np.asarray(shapely.to_wkb(shapely.linestrings(points[indexes]))))
 
 
 def sample_route(route: Route) -> FloatArray:
     """Return a point every `SAMPLE_SPACING_M` along the route, the last one at its end."""
     distances_m = np.arange(route.distance_m // SAMPLE_SPACING_M + 2) * SAMPLE_SPACING_M
-    return np.column_stack(
-        [np.interp(distances_m, route.distances_m, axis) for axis in route.coordinates.T]
-    )
+    return route.interpolate_points(distances_m)
 
 
 def locate_in_corridor(route: Route, points: FloatArray) -> CorridorPositions:
@@ -121,9 +123,7 @@ def list_nearby_segments(route: Route, points: FloatArray) -> tuple[IndexArray, 
     window_edges_m = (np.arange(len(samples) + 1) - 0.5) * SAMPLE_SPACING_M
     edge_segments = np.searchsorted(route.distances_m[1:-1], window_edges_m)
     counts = np.diff(edge_segments)[sample_indexes] + 1
-    first_segments = edge_segments[sample_indexes] - (np.cumsum(counts) - counts)
-    segment_indexes = np.repeat(first_segments, counts) + np.arange(counts.sum())
-    return np.repeat(point_indexes, counts), segment_indexes
+    return np.repeat(point_indexes, counts), expand_ranges(edge_segments[sample_indexes], counts)
 
 
 def convert_to_unit_vectors(coordinates: FloatArray) -> FloatArray:

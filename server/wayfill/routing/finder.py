@@ -11,9 +11,12 @@ from wayfill.routing.avoidance import AvoidRule
 from wayfill.routing.candidate import Candidate, assess_route
 from wayfill.routing.countries import load_route_countries
 from wayfill.routing.exclusions import apply_rules, tighten_query
+from wayfill.routing.traffic.assessor import TrafficAssessor
+from wayfill.routing.traffic.effects import build_empty_effects
 from wayfill.routing.trip import Trip
 from wayfill.routing.valhalla.client import ValhallaClient
 from wayfill.routing.valhalla.query import EngineQuery
+from wayfill.routing.vehicle import is_motorised
 
 MAX_ATTEMPT_COUNT = 7
 # Violations whose lengths differ by less than this count as equal, and the faster route wins.
@@ -25,6 +28,8 @@ class CandidateFinder:
     client: ValhallaClient
     database: AsyncEngine
     trip: Trip
+    traffic: TrafficAssessor
+    is_fastest_only: bool
 
     async def find_candidates(self, query: EngineQuery) -> list[Candidate]:
         """Return the compliant candidates, else the best other one, else nothing."""
@@ -68,7 +73,7 @@ class CandidateFinder:
         return found
 
     async def _fetch_candidates(self, query: EngineQuery) -> list[Candidate]:
-        if self.trip.request.single_option:
+        if self.is_fastest_only:
             routes = await self.client.fetch_routes(query)
         else:
             routes = await fetch_alternatives(self.client, query)
@@ -76,7 +81,11 @@ class CandidateFinder:
             return []
         async with open_connection(self.database) as connection:
             country_map = await load_route_countries(connection, routes)
-        return [assess_route(route, self.trip, country_map) for route in routes]
+            if is_motorised(self.trip.request.profile):
+                route_effects = await self.traffic.assess_routes(connection, routes)
+            else:
+                route_effects = [build_empty_effects(route) for route in routes]
+        return [assess_route(effects, self.trip, country_map) for effects in route_effects]
 
     def _rank_violations(self, candidate: Candidate) -> tuple[list[bool], int, float]:
         route = candidate.route

@@ -61,3 +61,13 @@ def find_spans(mask: Mask) -> list[tuple[int, int]]:
     """Return the (start, exclusive end) of each run of true values."""
     transitions = np.flatnonzero(np.diff(mask, prepend=False, append=False)).tolist()
     return list(zip(transitions[::2], transitions[1::2], strict=True))
+
+
+def compute_bearings(origins: FloatArray, targets: FloatArray) -> FloatArray:
+    east, north = (targets - origins).T
+    return np.asarray(np.degrees(np.arctan2(east * np.cos(np.radians(origins[:, 1])), north)))
+
+
+def expand_ranges(starts: IndexArray, counts: IndexArray) -> IndexArray:
+    """Concatenate `range(start, start + count)` for each pair."""
+    return np.repeat(starts - (np.cumsum(counts) - counts), counts) + np.arange(counts.sum())

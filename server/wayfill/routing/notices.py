@@ -25,6 +25,8 @@ def build_notices(trip: Trip, options: Sequence[Candidate]) -> Iterator[RouteNot
         for rule, mask in option.violations.items():
             distance_m = round(option.route.measure_length_m(mask))
             yield build_notice(rule.kind.value, country=rule.country, distance_m=distance_m)
+        if option.traffic.closed_mask.any():
+            yield build_notice(NoticeCode.CLOSURE_NOT_AVOIDED)
 
     for index, country in enumerate(trip.stop_countries):
         if country in trip.request.avoid_countries:

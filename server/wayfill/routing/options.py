@@ -18,6 +18,7 @@ from wayfill.routing.schemas.request import RouteCalculationRequest
 from wayfill.routing.schemas.response import CountryDistance, RouteLabel, RouteOption
 from wayfill.routing.stations import list_chargers, list_fuel_stations
 from wayfill.routing.surroundings import Surroundings
+from wayfill.routing.traffic.response import build_sections, describe_traffic
 from wayfill.routing.vehicle import get_dimensions, is_motorised
 
 ID_LENGTH = 16
@@ -47,7 +48,12 @@ def build_option(
         energy = estimate_energy(request.profile, route.distance_m, unit_price)
     energy_cost = compute_energy_cost(energy)
 
+    traffic = describe_traffic(candidate.traffic, request.language, now)
+
     return RouteOption(
+        **dict(traffic),
+        incident_ids=[incident.id for incident in traffic.incidents],
+        sections=build_sections(candidate.traffic.free_flow_route),
         id=sha256(polyline.encode()).hexdigest()[:ID_LENGTH],
         kind=labels[0].value if labels else "ALTERNATIVE",
         labels=labels,

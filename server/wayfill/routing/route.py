@@ -88,6 +88,12 @@ class Route:
     def duration_s(self) -> float:
         return float(self.times_s[-1])
 
+    def interpolate_points(self, distances_m: FloatArray) -> FloatArray:
+        """Return the position at each distance from the start."""
+        return np.column_stack(
+            [np.interp(distances_m, self.distances_m, axis) for axis in self.coordinates.T]
+        )
+
     def select_roads(self, lowest_class: messages.RoadClass) -> Mask:
         """Select the segments of `lowest_class` or a more important class, without ferries."""
         return np.asarray((self.segments["road_class"] <= lowest_class) & ~self.ferry_mask)

@@ -6,6 +6,8 @@ from wayfill.dependencies import CurrentTime, DatabaseConnection, DatabaseEngine
 from wayfill.routing import service
 from wayfill.routing.schemas.request import RouteCalculationRequest
 from wayfill.routing.schemas.response import RouteCalculation, RoutingCountries
+from wayfill.routing.schemas.traffic import RouteTraffic, RouteTrafficRequest
+from wayfill.routing.traffic.response import refresh_traffic
 from wayfill.routing.valhalla.client import ValhallaClient
 
 router = APIRouter(prefix="/routes", tags=["routing"])
@@ -29,6 +31,14 @@ async def calculate_routes(
     ROUTING_TIMEOUT.
     """
     return await service.calculate_routes(client, database, request, now)
+
+
+@router.post("/traffic")
+async def refresh_route_traffic(
+    request: RouteTrafficRequest, connection: DatabaseConnection, now: CurrentTime
+) -> RouteTraffic:
+    """The current traffic on a motor vehicle's option that was calculated earlier."""
+    return await refresh_traffic(connection, request, now)
 
 
 @router.get("/countries")

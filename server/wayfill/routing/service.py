@@ -27,6 +27,8 @@ from wayfill.routing.options import build_option
 from wayfill.routing.schemas.request import RouteCalculationRequest
 from wayfill.routing.schemas.response import NoticeCode, RouteCalculation, RoutingCountries
 from wayfill.routing.surroundings import load_surroundings
+from wayfill.routing.traffic.assessor import TrafficAssessor
+from wayfill.routing.traffic.detours import add_detours
 from wayfill.routing.trip import get_stop_coordinates, load_trip
 from wayfill.routing.valhalla.client import ValhallaClient
 from wayfill.routing.valhalla.query import MAX_STOP_DISTANCE_M, EngineQuery
@@ -44,11 +46,10 @@ async def calculate_routes(
     async with open_connection(database) as connection:
         trip = await load_trip(connection, request, now.date())
 
+    finder = CandidateFinder(client, database, trip, TrafficAssessor(now), request.single_option)
     try:
         async with asyncio.timeout(client.timeout_s):
-            candidates, ignores_limits = await search_candidates(
-                CandidateFinder(client, database, trip), build_base_query(trip)
-            )
+            candidates, ignores_limits = await search_candidates(finder, build_base_query(trip))
     except TimeoutError:
         raise EngineTimeoutError(client.timeout_s) from None
     selected = select_options(candidates)[: 1 if request.single_option else None]
@@ -83,10 +84,10 @@ async def search_candidates(
 ) -> tuple[list[Candidate], bool]:
     """Return candidates, and whether finding any meant ignoring the vehicle's dimensions."""
     if candidates := await finder.find_candidates(query):
-        return candidates, False
+        return await add_detours(finder, query, candidates), False
     unlimited_query = replace(query, height_m=None, weight_t=None)
     if unlimited_query != query and (candidates := await finder.find_candidates(unlimited_query)):
-        return candidates, True
+        return await add_detours(finder, unlimited_query, candidates), True
     raise await diagnose_missing_route(finder.client, query)
 
 

@@ -8,6 +8,7 @@ from pydantic import Field
 
 from wayfill.fuel.enums import PriceLevel
 from wayfill.routing.schemas.guidance import Maneuver, PolylineSpan, RouteLeg, SpeedLimitSpan
+from wayfill.routing.schemas.traffic import RoadSection, RouteTraffic
 from wayfill.schemas import ApiModel
 from wayfill.tolls.schemas import TollItem
 
@@ -91,12 +92,13 @@ class ChargerAlongRoute(StationAlongRoute):
     usage_cost: str | None
 
 
-class RouteOption(ApiModel):
+class RouteOption(RouteTraffic):
     id: str
     kind: Literal["FASTEST", "SHORTEST", "ECO", "ALTERNATIVE"]
     labels: list[RouteLabel]
     distance_m: int
-    duration_s: int
+    duration_s: int = Field(description="Includes `trafficDelayS`, as do those of legs and steps")
+    incident_ids: list[str]
     energy_score: int = Field(
         description="Modelled energy use, as metres at the rated consumption; ECO has the lowest"
     )
@@ -126,6 +128,7 @@ class RouteOption(ApiModel):
         description="In route order. Of more than 100, the most powerful of each stretch."
     )
 
+    sections: list[RoadSection]
     legs: list[RouteLeg]
     steps: list[Maneuver]
     speed_limits: list[SpeedLimitSpan] = Field(description="Unknown limits have no span")
@@ -142,6 +145,7 @@ class NoticeCode(StrEnum):
     COUNTRY_BORDER_UNKNOWN = "COUNTRY_BORDER_UNKNOWN"
     STOP_OFF_ROUTE = "STOP_OFF_ROUTE"
     VEHICLE_EXCEEDS_LIMIT = "VEHICLE_EXCEEDS_LIMIT"
+    CLOSURE_NOT_AVOIDED = "CLOSURE_NOT_AVOIDED"
 
 
 class RouteNotice(ApiModel):

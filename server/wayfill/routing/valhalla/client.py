@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Sequence
+from dataclasses import replace
 from http import HTTPStatus
 from typing import Any
 
@@ -24,6 +25,8 @@ CONNECT_TIMEOUT_S = 2
 DISTANCE_LIMIT_ERROR_CODE = 154
 # Unconnected regions, no edge near a stop, unreachable stop, no path.
 NO_ROUTE_ERROR_CODES = {170, 171, 441, 442}
+# No edge near the end of a cost factor line, and a line that does not follow edges.
+COST_FACTOR_ERROR_CODES = {173, 233}
 COSTING_NAMES = {
     messages.AUTO: "auto",
     messages.MOTORCYCLE: "motorcycle",
@@ -55,6 +58,9 @@ class ValhallaClient:
         error_codes = {error.code for error in response.info.errors}
         if DISTANCE_LIMIT_ERROR_CODE in error_codes:
             raise RouteTooLongError
+        if query.cost_factor_lines and not error_codes.isdisjoint(COST_FACTOR_ERROR_CODES):
+            logger.warning("Valhalla refused a cost factor line with codes=%s", error_codes)
+            return await self.fetch_routes(replace(query, cost_factor_lines=()))
         if not response.trip.routes and error_codes.isdisjoint(NO_ROUTE_ERROR_CODES):
             logger.warning("Valhalla answered /route with status=%d, codes=%s", status, error_codes)
             raise EngineUnavailableError

@@ -48,6 +48,14 @@ class CostFactorLine:
 
 
 @dataclass(frozen=True)
+class BlockedDirection:
+    """Blocks the road at `position` only for traffic that travels towards `heading`."""
+
+    position: LngLat
+    heading: int
+
+
+@dataclass(frozen=True)
 class EngineQuery:
     stops: tuple[EngineStop, ...]
     costing: messages.CostingType
@@ -63,6 +71,7 @@ class EngineQuery:
     excludes_tolls: bool = False
     excludes_motorways: bool = False
     blocked_points: frozenset[LngLat] = frozenset()
+    blocked_directions: frozenset[BlockedDirection] = frozenset()
     cost_factor_lines: tuple[CostFactorLine, ...] = ()
 
 
@@ -76,7 +85,13 @@ def encode_query(query: EngineQuery) -> bytes:
         costing_type=query.costing,
         costings={query.costing: costing},
         locations=[build_stop_location(stop, query) for stop in query.stops],
-        exclude_locations=map(build_blocked_location, query.blocked_points),
+        exclude_locations=[
+            *map(build_blocked_location, query.blocked_points),
+            *(
+                build_blocked_location(each.position, each.heading)
+                for each in query.blocked_directions
+            ),
+        ],
         cost_factor_lines=map(build_cost_factor_line, query.cost_factor_lines),
         alternates=query.alternate_count,
         turn_lanes=True,
@@ -124,10 +139,11 @@ def build_stop_location(stop: EngineStop, query: EngineQuery) -> messages.Locati
     return location
 
 
-def build_blocked_location(position: LngLat) -> messages.Location:
+def build_blocked_location(position: LngLat, heading: int | None = None) -> messages.Location:
     # Snapping to a node would block every road that meets there.
     return messages.Location(
         ll=build_lat_lng(position),
+        heading=heading,
         search_cutoff=BLOCKED_POINT_CUTOFF_M,
         node_snap_tolerance=0,
         minimum_reachability=0,
