@@ -79,6 +79,9 @@ const markers: Record<string, [color: string, iconName: string]> = {
   campsite: [colors.camping, 'tent'],
   pitch: [colors.camping, 'caravan'],
   club: [colors.club, 'store'],
+  'travel-agency': [colors.club, 'luggage'],
+  'safety-centre': [colors.club, 'traffic-cone'],
+  'mobility-partner': [colors.club, 'handshake'],
   destination: [colors.tint, 'flag'],
 };
 for (const [name, [color, iconName]] of Object.entries(markers)) {

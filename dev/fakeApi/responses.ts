@@ -108,5 +108,7 @@ export const handlers: Handlers = {
     get: () => ({ ...station, timeZone: 'Europe/Berlin', weeklyHours: null, attributions: [] }),
   },
   '/chargers': { get: () => emptyList },
+  '/camping': { get: () => emptyList },
+  '/club-sites': { get: () => emptyList },
   '/search': { get: () => emptyList },
 };

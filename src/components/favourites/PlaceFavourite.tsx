@@ -56,10 +56,10 @@ function ListedPlace({
         <IconTile icon={category.icon} color={isRemoved ? 'secondary' : category.color} size={44} />
       }
       subtitle={detail ? category.getAddress(detail) : place.address}
-      figure={figures && <figures.Figure id={place.targetId} />}
+      figure={figures?.Figure && <figures.Figure id={place.targetId} />}
     >
       <Distance place={place} />
-      {figures && <figures.Status id={place.targetId} />}
+      {figures?.Status && <figures.Status id={place.targetId} />}
       {isRemoved && <Badge label={t('noLongerListed')} />}
     </FavouriteCard>
   );

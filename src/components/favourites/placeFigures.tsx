@@ -4,9 +4,12 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { campingSource } from '@/api/camping';
 import { chargerSource } from '@/api/chargers';
+import { clubSiteSource } from '@/api/clubSites';
 import { fuelSource } from '@/api/fuel';
 import { usePlaceDetail } from '@/api/places';
+import { RatingFigure } from '@/components/camping/RatingFigure';
 import { AvailabilityText } from '@/components/chargers/AvailabilityText';
 import { PowerText } from '@/components/chargers/PowerText';
 import { PriceAge, PriceText } from '@/components/fuel/PriceText';
@@ -50,9 +53,21 @@ function ChargerAvailability({ id }: FigureProps): ReactNode {
   return station && <AvailabilityText availability={station} />;
 }
 
-type PlaceFigures = Record<'Figure' | 'Status', ComponentType<FigureProps>>;
+function CampsiteRating({ id }: FigureProps): ReactNode {
+  const site = usePlaceDetail(campingSource, id).data;
+  return site && <RatingFigure rating={site.rating} />;
+}
+
+function ClubSiteOpenStatus({ id }: FigureProps): ReactNode {
+  const site = usePlaceDetail(clubSiteSource, id).data;
+  return site && <OpenStatusText status={site.openStatus} />;
+}
+
+type PlaceFigures = Partial<Record<'Figure' | 'Status', ComponentType<FigureProps>>>;
 
 export const placeFigures: Partial<Record<Favourite['targetType'], PlaceFigures>> = {
   FUEL: { Figure: FuelPrice, Status: FuelOpenStatus },
   CHARGER: { Figure: ChargerPower, Status: ChargerAvailability },
+  CAMPSITE: { Figure: CampsiteRating },
+  CLUB_SITE: { Status: ClubSiteOpenStatus },
 };

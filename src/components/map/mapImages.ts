@@ -3,7 +3,10 @@ import markerCharger from '../../../assets/map/marker-charger.png';
 import markerClub from '../../../assets/map/marker-club.png';
 import markerDestination from '../../../assets/map/marker-destination.png';
 import markerFuel from '../../../assets/map/marker-fuel.png';
+import markerMobilityPartner from '../../../assets/map/marker-mobility-partner.png';
 import markerPitch from '../../../assets/map/marker-pitch.png';
+import markerSafetyCentre from '../../../assets/map/marker-safety-centre.png';
+import markerTravelAgency from '../../../assets/map/marker-travel-agency.png';
 import pillChargerMuted from '../../../assets/map/pill-charger-muted.png';
 import pillCharger from '../../../assets/map/pill-charger.png';
 import pillHigh from '../../../assets/map/pill-high.png';
@@ -23,7 +26,10 @@ export const mapImages = {
   'marker-club': markerClub,
   'marker-destination': markerDestination,
   'marker-fuel': markerFuel,
+  'marker-mobility-partner': markerMobilityPartner,
   'marker-pitch': markerPitch,
+  'marker-safety-centre': markerSafetyCentre,
+  'marker-travel-agency': markerTravelAgency,
   'pill-charger': pillCharger,
   'pill-charger-muted': pillChargerMuted,
   'pill-high': pillHigh,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { selectLayer } from '@/store/browseStore';
@@ -6,8 +7,13 @@ import { selectLayer } from '@/store/browseStore';
 import { placeCategories } from './categories';
 import type { PlaceCategory } from './types';
 
+/** Below this window width, divided by the font scale, only the selected chip has a label. */
+const MIN_LABELLED_WIDTH = 375;
+
 /** Map Home's layer switcher. */
 export function LayerChips({ selectedCategory }: { selectedCategory: PlaceCategory }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_LABELLED_WIDTH;
   return (
     <ChipRow>
       {placeCategories.map((category) => (
@@ -17,6 +23,7 @@ export function LayerChips({ selectedCategory }: { selectedCategory: PlaceCatego
           role="radio"
           label={category.getTexts().name}
           icon={category.icon}
+          iconOnly={isCompact && category !== selectedCategory}
           color={category.color}
           selected={category === selectedCategory}
           onPress={() => selectLayer(category.layer)}

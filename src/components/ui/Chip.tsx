@@ -16,6 +16,8 @@ interface ChipProps {
   role?: 'checkbox' | 'radio' | 'button';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  /** Shows only `icon`; `label` remains the accessibility label. */
+  iconOnly?: boolean;
   /** The fill when selected. */
   color?: ColorName;
   /** For use over the map. */
@@ -32,6 +34,7 @@ export function Chip({
   role = 'checkbox',
   icon,
   trailingIcon,
+  iconOnly = false,
   color = 'tint',
   floating = false,
   ...props
@@ -44,6 +47,7 @@ export function Chip({
   return (
     <Pressable
       role={role}
+      aria-label={iconOnly ? label : undefined}
       aria-checked={role === 'button' ? undefined : selected}
       className={`min-h-11 max-w-full justify-center active:opacity-70 ${props.disabled ? 'opacity-40' : ''}`}
       onPress={() => {
@@ -63,15 +67,17 @@ export function Chip({
         {icon && (
           <Icon icon={icon} size={16} color={selected || !floating ? contentColor : color} />
         )}
-        <Text
-          variant="footnote"
-          weight="semibold"
-          color={contentColor}
-          numberOfLines={1}
-          className="shrink"
-        >
-          {label}
-        </Text>
+        {!iconOnly && (
+          <Text
+            variant="footnote"
+            weight="semibold"
+            color={contentColor}
+            numberOfLines={1}
+            className="shrink"
+          >
+            {label}
+          </Text>
+        )}
         {trailingIcon && <Icon icon={trailingIcon} size={16} color={contentColor} />}
       </View>
     </Pressable>

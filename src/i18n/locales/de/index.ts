@@ -1,6 +1,9 @@
 export { default as account } from './account.json';
+export { default as camping } from './camping.json';
 export { default as chargers } from './chargers.json';
+export { default as clubSites } from './clubSites.json';
 export { default as common } from './common.json';
+export { default as contact } from './contact.json';
 export { default as countries } from './countries.json';
 export { default as favourites } from './favourites.json';
 export { default as fuel } from './fuel.json';
