@@ -20,6 +20,7 @@ def upgrade() -> None:
         sa.Column("category", sa.Text),
         sa.Column("names", ARRAY(sa.Text), nullable=False),
         sa.Column("street", sa.Text),
+        sa.Column("house_number", sa.Text),
         sa.Column("postcode", sa.Text),
         sa.Column("town", sa.Text),
         sa.Column("context_words", ARRAY(sa.Text), nullable=False),

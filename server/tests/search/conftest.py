@@ -27,7 +27,15 @@ NODES = [
     (47.1670, 9.5150, build_address("Eschner Straße", "4", "9494", "Schaan")),
     (47.1395, 9.5245, {"historic": "castle", "name": "Schloss Vaduz", "wikidata": "Q1"}),
     (47.1390, 9.5225, {"tourism": "museum", "name": "Kunstmuseum"}),
-    (47.1385, 9.5220, {"tourism": "hotel", "name": "Residence"}),
+    (
+        47.1385,
+        9.5220,
+        {
+            "tourism": "hotel",
+            "name": "Residence",
+            **build_address("Städtle", "23", "9490", "Vaduz"),
+        },
+    ),
     (47.1500, 9.5160, {"amenity": "fuel", "name": "Mühleholz Tankstelle", "brand": "Avia"}),
 ]
 WAYS = [
@@ -60,9 +68,9 @@ def build_extract(nodes, ways):
 def import_extract(engine, clock, tmp_path):
     """Imports the sample region, without the nodes whose name is `without`."""
 
-    def run_import(file_name="sample.osm", without=""):
+    def run_import(file_name="sample.osm", without="", extra_nodes=()):
         path = tmp_path / file_name
-        nodes = [node for node in NODES if node[2].get("name") != without]
+        nodes = [node for node in (*NODES, *extra_nodes) if node[2].get("name") != without]
         path.write_text(build_extract(nodes, WAYS), encoding="utf-8")
         with engine.begin() as connection:
             options = ImportOptions(now=clock(), allow_mass_deletion=True)

@@ -10,36 +10,69 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from wayfill.schemas import Position
 from wayfill.search import keys
 from wayfill.search.normalization import expand_street_type
-from wayfill.search.results import IndexRow
+from wayfill.search.results import IndexRow, select_address_country
 from wayfill.search.tokens import Token
 
 MAX_SCANNED_PER_SCOPE = 300
 MAX_CANDIDATES_PER_SCOPE = 25
+# A scope with this many matches fills the result list, so no wider one is searched.
+SUFFICIENT_MATCH_COUNT = 10
 # Shorter input matches a large share of the index; it finds only nearby and major entries.
 MIN_UNSCOPED_LENGTH = 4
 DISTANCE_WEIGHT = 0.055
 IMPORTANCE_WEIGHT = 0.45
 
-# The CTE is materialized so that LIMIT cannot make a sequential scan look cheap to the planner.
+
+def _select_best(query: str, condition: str = "true") -> str:
+    """Return the SQL for the most prominent matches of the tsquery `query`, if `condition` holds.
+
+    The CTE is materialized so that LIMIT cannot make a sequential scan look cheap to the planner.
+    """
+    return f"""(
+        WITH matches AS MATERIALIZED (
+            SELECT id, importance, lat, lng FROM search_entries
+            WHERE keys @@ (SELECT {query}) AND {condition}
+        )
+        SELECT id, {IMPORTANCE_WEIGHT} * importance - {DISTANCE_WEIGHT} * coalesce(
+            ln(1 + 111.2 * sqrt((lat - :lat) ^ 2 + ((lng - :lng) * cosd(:lat)) ^ 2) / 2), 0
+        ) AS prominence
+        FROM (SELECT * FROM matches LIMIT {MAX_SCANNED_PER_SCOPE}) AS scanned
+        ORDER BY prominence DESC, id LIMIT {MAX_CANDIDATES_PER_SCOPE}
+    )"""
+
+
+def _select_best_within(cells_parameter: str, condition: str) -> str:
+    cells = f"CAST(CAST(:{cells_parameter} AS text) AS tsquery)"
+    return _select_best(
+        f"CAST(expression AS tsquery) && {cells}", f"{cells} IS NOT NULL AND {condition}"
+    )
+
+
+_NEEDS_REGION = f"(SELECT count(*) FROM local_matches) < {SUFFICIENT_MATCH_COUNT}"
+_NEEDS_EVERYWHERE = f"""
+    :allows_unscoped AND {_NEEDS_REGION}
+    AND (SELECT count(*) FROM region_matches) < {SUFFICIENT_MATCH_COUNT}
+"""
+
 _FIND_CANDIDATES = text(f"""
     WITH candidates AS (
-        SELECT DISTINCT best.* FROM unnest(CAST(:scopes AS text[])) AS scope,
+        SELECT best.* FROM unnest(CAST(:fixed_scopes AS text[])) AS scope,
+        LATERAL {_select_best("CAST(scope AS tsquery)")} AS best
+        UNION
+        SELECT best.* FROM unnest(CAST(:expressions AS text[])) AS expression,
         LATERAL (
-            WITH matches AS MATERIALIZED (
-                SELECT id, importance, lat, lng FROM search_entries
-                WHERE keys @@ (SELECT CAST(scope AS tsquery))
-            )
-            SELECT id, {IMPORTANCE_WEIGHT} * importance - {DISTANCE_WEIGHT} * coalesce(
-                ln(1 + 111.2 * sqrt((lat - :lat) ^ 2 + ((lng - :lng) * cosd(:lat)) ^ 2) / 2), 0
-            ) AS prominence
-            FROM (SELECT * FROM matches LIMIT {MAX_SCANNED_PER_SCOPE}) AS scanned
-            ORDER BY prominence DESC, id LIMIT {MAX_CANDIDATES_PER_SCOPE}
+            WITH local_matches AS {_select_best_within("local_cells", "true")},
+                 region_matches AS {_select_best_within("region_cells", _NEEDS_REGION)}
+            TABLE local_matches UNION ALL TABLE region_matches
+            UNION ALL {_select_best("CAST(expression AS tsquery)", _NEEDS_EVERYWHERE)}
         ) AS best
     )
     SELECT target_id, kind, category, names, street, town,
            coalesce(address.postcode, entry.postcode) AS postcode,
            coalesce(address.lat, entry.lat) AS lat, coalesce(address.lng, entry.lng) AS lng,
-           address.house_number, address.number_key, context_words, prominence
+           coalesce(address.house_number, entry.house_number),
+           {select_address_country("coalesce(address.house_number, entry.house_number)")},
+           address.number_key, context_words, prominence
     FROM candidates
     JOIN search_entries AS entry USING (id)
     LEFT JOIN LATERAL (
@@ -70,15 +103,27 @@ async def find_candidates(
     expressions = [_match_all(tokens), _match_all_but_number(tokens)]
     if may_skip_word:
         expressions = [_join_any(map(_match_all_but_number, _list_omissions(tokens, tokens)))]
-    scopes = [_match_full_name(tokens)]
-    for expression in dict.fromkeys(expressions):
-        scopes += _list_scopes(expression, position)
-        if sum(len(token.prefix) for token in tokens) >= MIN_UNSCOPED_LENGTH:
-            scopes.append(expression)
+    expressions = list(dict.fromkeys(expressions))
+    local_keys = _list_cell_keys(position, keys.LOCAL_CELL_DEGREES)
+    region_keys = _list_cell_keys(position, keys.REGION_CELL_DEGREES)
+    prominent_keys = [[keys.MAJOR_KEY]]
+    if position:
+        prominent_keys.append(list(map(keys.build_notable_key, region_keys)))
     rows = await connection.execute(
         _FIND_CANDIDATES,
         {
-            "scopes": scopes,
+            "fixed_scopes": [
+                _match_full_name(tokens),
+                *(
+                    f"{expression} & {_match_any_key(scope_keys)}"
+                    for expression in expressions
+                    for scope_keys in prominent_keys
+                ),
+            ],
+            "expressions": expressions,
+            "local_cells": _match_any_key(local_keys) if position else None,
+            "region_cells": _match_any_key(region_keys) if position else None,
+            "allows_unscoped": sum(len(token.prefix) for token in tokens) >= MIN_UNSCOPED_LENGTH,
             "lat": position.lat if position else None,
             "lng": position.lng if position else None,
             "number_keys": _list_number_keys(tokens),
@@ -87,13 +132,14 @@ async def find_candidates(
     return [Candidate(*row) for row in rows]
 
 
-def _list_scopes(expression: str, position: Position | None) -> list[str]:
-    filters = [_quote_key(keys.MAJOR_KEY)]
-    if position:
-        for cell_size in keys.CELL_SIZES_DEGREES:
-            cell_keys = keys.list_surrounding_cell_keys(position.lat, position.lng, cell_size)
-            filters.append(_join_any(map(_quote_key, cell_keys)))
-    return [f"{expression} & {scope_filter}" for scope_filter in filters]
+def _list_cell_keys(position: Position | None, cell_size: float) -> list[str]:
+    if position is None:
+        return []
+    return keys.list_surrounding_cell_keys(position.lat, position.lng, cell_size)
+
+
+def _match_any_key(index_keys: Iterable[str]) -> str:
+    return _join_any(map(_quote_key, index_keys))
 
 
 def _match_full_name(tokens: Sequence[Token]) -> str:

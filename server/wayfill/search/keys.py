@@ -8,9 +8,11 @@ from collections.abc import Iterable, Iterator
 from math import floor
 
 MAX_PREFIX_LENGTH = 14
-CELL_SIZES_DEGREES = (0.04, 0.4)
+LOCAL_CELL_DEGREES = 0.04
+REGION_CELL_DEGREES = 0.4
 MAJOR_KEY = "^major"
 MIN_MAJOR_IMPORTANCE = 0.6
+MIN_NOTABLE_IMPORTANCE = 0.3
 
 
 def build_name_key(prefix: str) -> str:
@@ -29,6 +31,10 @@ def build_cell_key(lat: float, lng: float, cell_size: float) -> str:
     return f"#{cell_size}_{floor(lat / cell_size)}_{floor(lng / cell_size)}"
 
 
+def build_notable_key(region_cell_key: str) -> str:
+    return f"^{region_cell_key}"
+
+
 def list_surrounding_cell_keys(lat: float, lng: float, cell_size: float) -> list[str]:
     offsets = (-cell_size, 0, cell_size)
     return [
@@ -44,7 +50,10 @@ def build_entry_keys(
     position: tuple[float, float],
     importance: float,
 ) -> list[str]:
-    keys = {build_cell_key(*position, cell_size) for cell_size in CELL_SIZES_DEGREES}
+    region_key = build_cell_key(*position, REGION_CELL_DEGREES)
+    keys = {build_cell_key(*position, LOCAL_CELL_DEGREES), region_key}
+    if importance >= MIN_NOTABLE_IMPORTANCE:
+        keys.add(build_notable_key(region_key))
     if importance >= MIN_MAJOR_IMPORTANCE:
         keys.add(MAJOR_KEY)
     for words in spellings:

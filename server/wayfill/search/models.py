@@ -35,6 +35,7 @@ class SearchEntry(Base):
     names: Mapped[list[str]] = mapped_column(ARRAY(Text))
     """The displayed name, then alternative names."""
     street: Mapped[str | None]
+    house_number: Mapped[str | None]
     postcode: Mapped[str | None]
     town: Mapped[str | None]
     context_words: Mapped[list[str]] = mapped_column(ARRAY(Text))

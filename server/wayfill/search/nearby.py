@@ -4,7 +4,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from wayfill.schemas import Position
-from wayfill.search.results import IndexRow, build_result
+from wayfill.search.results import IndexRow, build_result, select_address_country
 from wayfill.search.schemas import SearchResult, SightsQuery
 
 MAX_ADDRESS_DISTANCE_M = 50
@@ -13,13 +13,17 @@ MAX_TOWN_DISTANCE_M = 15_000
 
 _POINT = "CAST(ST_Point(:lng, :lat, 4326) AS geography)"
 _NAME_COLUMNS = "target_id, kind, category, names, street, town"
-_SELECT_ENTRIES = f"SELECT {_NAME_COLUMNS}, postcode, lat, lng, NULL FROM search_entries"
+_ENTRY_COLUMNS = f"""
+    {_NAME_COLUMNS}, postcode, lat, lng, house_number, {select_address_country("house_number")}
+"""
+_SELECT_ENTRIES = f"SELECT {_ENTRY_COLUMNS} FROM search_entries AS entry"
 
 # Append runs its branches in order and stops at the first row.
 _FIND_NEAREST = text(f"""
     (
         SELECT {_NAME_COLUMNS}, coalesce(address.postcode, entry.postcode),
-               address.lat, address.lng, house_number
+               address.lat, address.lng, address.house_number,
+               {select_address_country("address.house_number")}
         FROM search_addresses AS address JOIN search_entries AS entry ON entry.id = entry_id
         WHERE ST_DWithin(location, {_POINT}, {MAX_ADDRESS_DISTANCE_M}, false)
         ORDER BY ST_Distance(location, {_POINT}, false) LIMIT 1
@@ -44,7 +48,7 @@ _FIND_SIGHTS = text(f"""
     ), best AS (
         SELECT * FROM sights ORDER BY importance - 0.3 * distance_m / :radius_m DESC LIMIT :limit
     )
-    SELECT {_NAME_COLUMNS}, postcode, lat, lng, NULL FROM best ORDER BY distance_m
+    SELECT {_ENTRY_COLUMNS} FROM best AS entry ORDER BY distance_m
 """)
 
 

@@ -121,10 +121,10 @@ _ADD_STREETS = f"""
 
 _ADD_POINTS = f"""
     INSERT INTO pending_entries (
-        target_id, kind, category, names, street, postcode, town, further_context, importance,
-        lat, lng
+        target_id, kind, category, names, street, house_number, postcode, town, further_context,
+        importance, lat, lng
     )
-    SELECT id, kind, category, names, street, postcode,
+    SELECT id, kind, category, names, street, house_number, postcode,
            CASE WHEN coalesce(radius_m, 0) < {MIN_INDEPENDENT_RADIUS_M}
                 THEN coalesce(town, {_select_town("points")}) END,
            CASE WHEN kind <> 'TOWN' THEN {_select_locality("points")} END, importance, lat, lng
@@ -168,7 +168,7 @@ _DELETE_PREVIOUS = (
 _INSERT_ADDRESSES = """
     INSERT INTO search_addresses (entry_id, number_key, house_number, postcode, lat, lng, location)
     SELECT DISTINCT ON (entry.id, number_key)
-           entry.id, number_key, house_number, part.postcode, part.lat, part.lng,
+           entry.id, number_key, part.house_number, part.postcode, part.lat, part.lng,
            ST_Point(part.lng, part.lat, 4326)
     FROM street_parts AS part
     JOIN search_entries AS entry ON entry.source = :source AND entry.target_id = part.target_id

@@ -32,6 +32,7 @@ class PointRecord(NamedTuple):
     category: str | None
     names: list[str]
     street: str | None
+    house_number: str | None
     postcode: str | None
     town: str | None
     importance: float
@@ -125,6 +126,7 @@ def _parse_town(feature: OsmFeature, names: list[str]) -> PointRecord:
         category=None,
         names=names,
         street=None,
+        house_number=None,
         postcode=clean_text(tags.get("postal_code") or tags.get("addr:postcode")),
         town=None,
         importance=settlement_type.importance + population_importance,
@@ -139,14 +141,14 @@ def _parse_point(
 ) -> PointRecord:
     tags = feature.tags
     importance = CATEGORY_IMPORTANCE.get(category, DEFAULT_POINT_IMPORTANCE)
-    street = tags.get("addr:street")
     lat, lng = feature.get_position()
     return PointRecord(
         id=feature.id,
         kind=kind,
         category=category,
         names=names,
-        street=clean_text(f"{street} {tags.get('addr:housenumber', '')}") if street else None,
+        street=clean_text(tags.get("addr:street")),
+        house_number=clean_text(tags.get("addr:housenumber")),
         postcode=clean_text(tags.get("addr:postcode")),
         town=clean_text(tags.get("addr:city")),
         importance=importance + (WIKIDATA_IMPORTANCE if "wikidata" in tags else 0),

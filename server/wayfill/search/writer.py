@@ -34,8 +34,8 @@ def create_pending_entries(context: ImportContext) -> None:
     context.execute("""
         CREATE TEMPORARY TABLE pending_entries (
             target_id text, fingerprint text, kind text, category text, names text[],
-            street text, postcode text, town text, further_context text, importance float8,
-            lat float8, lng float8, lines geometry
+            street text, house_number text, postcode text, town text, further_context text,
+            importance float8, lat float8, lng float8, lines geometry
         )
     """)
 
@@ -45,7 +45,7 @@ def write_pending_entries(context: ImportContext, index_source: str) -> None:
     create_staging_table(connection, STAGED_KEYS)
     select_pending = text("""
         SELECT target_id, names, importance, lat, lng,
-               concat_ws(' ', street, postcode, town, further_context) AS context
+               concat_ws(' ', street, house_number, postcode, town, further_context) AS context
         FROM pending_entries
     """).execution_options(yield_per=BATCH_SIZE)
     for rows in connection.execute(select_pending).partitions(BATCH_SIZE):
@@ -54,11 +54,11 @@ def write_pending_entries(context: ImportContext, index_source: str) -> None:
     context.execute(
         f"""
         INSERT INTO search_entries (
-            source, target_id, fingerprint, kind, category, names, street, postcode, town,
-            context_words, importance, lat, lng, shape, keys
+            source, target_id, fingerprint, kind, category, names, street, house_number, postcode,
+            town, context_words, importance, lat, lng, shape, keys
         )
-        SELECT :index_source, target_id, fingerprint, kind, category, names, street, postcode, town,
-               string_to_array(context_words, ' '), importance, lat, lng,
+        SELECT :index_source, target_id, fingerprint, kind, category, names, street, house_number,
+               postcode, town, string_to_array(context_words, ' '), importance, lat, lng,
                coalesce(lines, ST_Point(lng, lat, 4326)),
                array_to_tsvector(string_to_array(keys, ' '))
         FROM pending_entries JOIN {STAGED_KEYS.name} USING (target_id)
