@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { useSettingsStore } from '@/store/settingsStore';
 import { getDefaultProfile, saveVehicle, useVehiclesStore } from '@/store/vehiclesStore';
 
 import { press, renderApp } from '../renderApp';
@@ -26,15 +27,59 @@ test('a decimal comma is accepted, and the first vehicle becomes the default', a
   expect(getDefaultProfile()).toMatchObject({ type: 'MOTORHOME', consumptionPer100: 10.5 });
 });
 
+describe('with imperial units', () => {
+  async function openNewMotorhome() {
+    useSettingsStore.setState({ units: 'imperial' });
+    await openNewVehicle();
+    await press('radio', 'Motorhome');
+  }
+
+  test('values are shown as typed and stored in metric units', async () => {
+    await openNewMotorhome();
+
+    typeInto('Consumption', '28');
+    typeInto('Height', '9');
+    typeInto('Plus inches', '10');
+    typeInto('Weight', '7716');
+    await press('button', 'Save');
+
+    expect(screen.getByText(/28 mpg \(UK\) · 9 ft 10 in · 7,716 lb/)).toBeOnTheScreen();
+    expect(getDefaultProfile()).toMatchObject({
+      consumptionPer100: 10.0886,
+      heightM: 2.9972,
+      weightT: 3.4999,
+    });
+  });
+
+  test('feet with decimals are refused', async () => {
+    await openNewMotorhome();
+
+    typeInto('Height', '9.10');
+    await press('button', 'Save');
+
+    expect(screen.getByText('Enter whole feet from 4 to 15.')).toBeOnTheScreen();
+  });
+});
+
+test('a stored value of four digits is edited without a thousands separator', async () => {
+  const profile = { type: 'CAR', fuelType: 'ELECTRIC', maxChargingPowerKw: 1000 } as const;
+  saveVehicle({ id: 'van', name: 'Van', profile });
+  await renderApp({ url: '/vehicles' });
+
+  await press('button', /Van/);
+
+  expect(screen.getByLabelText('Maximum charging power')).toHaveDisplayValue('1000');
+});
+
 test('an electric vehicle keeps its battery values and drops the hidden tank size', async () => {
   await openNewVehicle();
   typeInto('Tank size', '9999');
 
-  await pressControl('radio', 'Electric');
+  await press('radio', 'Electric');
   typeInto('Usable battery', '58');
   typeInto('Maximum charging power', '120');
-  await pressControl('radio', 'CHAdeMO');
-  await pressControl('button', 'Save');
+  await press('radio', 'CHAdeMO');
+  await press('button', 'Save');
 
   const profile = getDefaultProfile();
   expect(profile).toMatchObject({

@@ -26,7 +26,7 @@ import {
 } from '@/store/vehiclesStore';
 
 import { VehicleFields } from './VehicleFields';
-import { createFormInput, createVehicle, vehicleFormSchema } from './vehicleFormSchema';
+import { createFormInput, vehicleFormSchema } from './vehicleFormSchema';
 
 interface VehicleEditorProps {
   /** Undefined for a new vehicle. */
@@ -52,7 +52,11 @@ export function VehicleEditor({ vehicle, initialProfile, onSaved }: VehicleEdito
   }, [phase]);
 
   const submitForm = handleSubmit((values) => {
-    const savedVehicle = createVehicle(vehicle?.id ?? uuid.v4(), values);
+    const savedVehicle = {
+      id: vehicle?.id ?? uuid.v4(),
+      name: values.name,
+      profile: values.profile,
+    };
     saveVehicle(savedVehicle);
     if (values.isDefault) updateVehicleSettings({ defaultVehicleId: savedVehicle.id });
     onSaved?.(savedVehicle);

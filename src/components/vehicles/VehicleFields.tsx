@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Card, Chip, ChipGroup, Section, Text, TextField } from '@/components/ui';
+import { Card, Chip, ChipGroup, Section, TextField } from '@/components/ui';
+import { useFormatters } from '@/hooks/useFormatters';
 import { isMotorised } from '@/store/vehiclesStore';
 
 import { BatteryFields } from './BatteryFields';
 import { DecimalField } from './DecimalField';
+import { DimensionFields } from './DimensionFields';
 import {
   MAX_NAME_LENGTH,
   type VehicleFormInput,
   type VehicleFormOutput,
 } from './vehicleFormSchema';
 import { VehicleTypePicker } from './VehicleTypePicker';
-import { FUEL_TYPES, getEnergyUnit, getFuelName, hasDimensions } from './vehicleTypes';
+import { FUEL_TYPES, getFuelName, hasDimensions } from './vehicleTypes';
+import { getConsumptionUnit, getTankUnit } from './vehicleUnits';
 
 interface VehicleFieldsProps {
   control: Control<VehicleFormInput, unknown, VehicleFormOutput>;
@@ -22,6 +24,7 @@ interface VehicleFieldsProps {
 
 export function VehicleFields({ control }: VehicleFieldsProps): ReactNode {
   const { t } = useTranslation('vehicles');
+  const { units } = useFormatters();
   const { field: name } = useController({ control, name: 'name' });
   const { field: type } = useController({ control, name: 'type' });
   const { field: fuelType } = useController({ control, name: 'fuelType' });
@@ -54,10 +57,10 @@ export function VehicleFields({ control }: VehicleFieldsProps): ReactNode {
             </ChipGroup>
             <DecimalField
               control={control}
-              name="consumptionPer100"
+              name="consumption"
               label={t('form.consumption')}
               hint={t('form.consumptionHint')}
-              unit={`${getEnergyUnit(fuelType.value)}/100 km`}
+              unit={getConsumptionUnit(fuelType.value, units).symbol}
             />
             {fuelType.value === 'ELECTRIC' ? (
               <BatteryFields control={control} />
@@ -67,34 +70,12 @@ export function VehicleFields({ control }: VehicleFieldsProps): ReactNode {
                 name="tankCapacity"
                 label={t('form.tank')}
                 hint={t('form.tankHint')}
-                unit={getEnergyUnit(fuelType.value)}
+                unit={getTankUnit(fuelType.value, units).symbol}
               />
             )}
           </>
         )}
-        {hasDimensions(type.value) && (
-          <View className="gap-1.5">
-            <View className="flex-row gap-3">
-              <DecimalField
-                control={control}
-                name="heightM"
-                label={t('form.height')}
-                unit="m"
-                className="flex-1"
-              />
-              <DecimalField
-                control={control}
-                name="weightT"
-                label={t('form.weight')}
-                unit="t"
-                className="flex-1"
-              />
-            </View>
-            <Text variant="footnote" color="secondary">
-              {t('form.dimensionsHint')}
-            </Text>
-          </View>
-        )}
+        {hasDimensions(type.value) && <DimensionFields control={control} />}
       </Card>
     </>
   );

@@ -10,6 +10,8 @@ import { i18n } from '@/i18n';
 import type { VehicleProfile, VehicleType } from '@/services/routing';
 import type { Formatters } from '@/utils/formatters';
 
+import { formatHeight, formatMeasure, formatWeight, getConsumptionUnit } from './vehicleUnits';
+
 export const vehicleIcons: Record<VehicleType, LucideIcon> = {
   CAR: Car,
   TRAILER: Caravan,
@@ -31,26 +33,17 @@ export function getFuelName(fuelType: (typeof FUEL_TYPES)[number]): string {
   return fuelType === 'ELECTRIC' ? i18n.t('vehicles:electric') : i18n.t(`fuel:types.${fuelType}`);
 }
 
-export function getEnergyUnit(fuelType: VehicleProfile['fuelType']): string {
-  if (fuelType === 'ELECTRIC') return 'kWh';
-  return fuelType === 'CNG' ? 'kg' : 'l';
-}
-
-export function formatMeasure(value: number, unit: string, formatters: Formatters): string {
-  return `${formatters.formatNumber(value, 2)}\u00A0${unit}`;
-}
-
 /** "Diesel · 9.5 l/100 km · 2.9 m · 3.5 t", without the values that are not set. */
 export function describeProfile(
   { fuelType, consumptionPer100, heightM, weightT }: VehicleProfile,
   formatters: Formatters,
 ): string {
-  const consumptionUnit = `${getEnergyUnit(fuelType)}/100\u00A0km`;
+  const consumptionUnit = getConsumptionUnit(fuelType, formatters.units);
   return [
     fuelType && getFuelName(fuelType),
     consumptionPer100 && formatMeasure(consumptionPer100, consumptionUnit, formatters),
-    heightM && formatMeasure(heightM, 'm', formatters),
-    weightT && formatMeasure(weightT, 't', formatters),
+    heightM && formatHeight(heightM, formatters),
+    weightT && formatWeight(weightT, formatters),
   ]
     .filter(Boolean)
     .join(' · ');

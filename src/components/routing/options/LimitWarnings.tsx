@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Text } from '@/components/ui';
-import { formatMeasure } from '@/components/vehicles/vehicleTypes';
+import { formatHeight, formatWeight } from '@/components/vehicles/vehicleUnits';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { RouteCalculation, RouteOption } from '@/services/routing';
 
@@ -21,14 +21,22 @@ export function LimitWarnings({ warnings, vehicle }: LimitWarningsProps): ReactN
   const { t } = useTranslation('routing');
   const formatters = useFormatters();
 
-  function describeValue(value: number, unit: string, isAssumed: boolean): string {
-    const text = formatMeasure(value, unit, formatters);
+  /** Most road signs are metric, so a converted limit also names the sign's value. */
+  function describeLimit(kind: RouteOption['warnings'][number]['kind'], limit: number): string {
+    const format = kind === 'HEIGHT_LIMIT' ? formatHeight : formatWeight;
+    const metricText = format(limit, { ...formatters, units: 'metric' });
+    return formatters.units === 'metric'
+      ? metricText
+      : `${format(limit, formatters)} (${metricText})`;
+  }
+
+  function describeValue(text: string, isAssumed: boolean): string {
     return isAssumed ? t('warnings.assumed', { value: text }) : text;
   }
 
   const basis = t('warnings.basis', {
-    height: describeValue(vehicle.heightM, 'm', vehicle.isHeightAssumed),
-    weight: describeValue(vehicle.weightT, 't', vehicle.isWeightAssumed),
+    height: describeValue(formatHeight(vehicle.heightM, formatters), vehicle.isHeightAssumed),
+    weight: describeValue(formatWeight(vehicle.weightT, formatters), vehicle.isWeightAssumed),
     speed: formatters.formatSpeed(TOP_SPEED_KMH),
   });
   const hasAssumption = vehicle.isHeightAssumed || vehicle.isWeightAssumed;
@@ -39,9 +47,7 @@ export function LimitWarnings({ warnings, vehicle }: LimitWarningsProps): ReactN
           key={index}
           icon={TriangleAlert}
           iconColor={isExceeded ? 'error' : 'priceMid'}
-          title={t(`warnings.${kind}`, {
-            limit: formatMeasure(limit, kind === 'HEIGHT_LIMIT' ? 'm' : 't', formatters),
-          })}
+          title={t(`warnings.${kind}`, { limit: describeLimit(kind, limit) })}
           note={t(isExceeded ? 'warnings.exceeded' : 'warnings.close')}
           value={t('options.after', { distance: formatters.formatDistance(distanceAlongM) })}
           isValueMuted
