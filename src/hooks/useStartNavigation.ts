@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
-import { NO_AVOID_OPTIONS } from '@/components/routing/routeRequest';
 import type { RouteOption, Stop } from '@/guidance/route';
 import { useNavigationController } from '@/navigation/useNavigationController';
 import type { RouteRequest, VehicleProfile } from '@/services/routing';
+import { getAvoidOptions } from '@/store/routeDraftStore';
 import { getDefaultProfile } from '@/store/vehiclesStore';
 
 interface NavigationStarter {
   /** Navigates along `option`, which was calculated for `request`. */
   startRoute(option: RouteOption, request: RouteRequest): void;
-  /** Navigates from the current position, by default with the default vehicle. */
+  /** Navigates from the current position with the planner's avoid options. */
   navigateTo(destination: Stop, profile?: VehicleProfile): void;
 }
 
@@ -24,7 +24,7 @@ export function useStartNavigation(): NavigationStarter {
         router.navigate('/navigation');
       },
       navigateTo(destination, profile = getDefaultProfile()) {
-        void controller.navigateTo([destination], { profile, ...NO_AVOID_OPTIONS });
+        void controller.navigateTo([destination], { profile, ...getAvoidOptions() });
         router.navigate({ pathname: '/navigation', params: { intro: 'overview' } });
       },
     }),

@@ -114,8 +114,13 @@ export function chooseVehicle(vehicleChoice: VehicleChoice): void {
   updateDraft({ vehicleChoice });
 }
 
+/** Quick navigation uses these too. */
+export function getAvoidOptions(): AvoidOptions {
+  return useRouteDraftStore.getState().avoidOptions;
+}
+
 export function updateAvoidOptions(changes: Partial<AvoidOptions>): void {
-  updateDraft({ avoidOptions: { ...useRouteDraftStore.getState().avoidOptions, ...changes } });
+  updateDraft({ avoidOptions: { ...getAvoidOptions(), ...changes } });
 }
 
 export function setSavedRouteId(savedRouteId: string): void {

@@ -1,6 +1,8 @@
 import * as Clipboard from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
 
+import { updateAvoidOptions } from '@/store/routeDraftStore';
+
 import { createFuelApi, createFuelPrice, createFuelStation } from '../fakes/fuelFixtures';
 import { press, renderApp } from '../renderApp';
 
@@ -80,4 +82,17 @@ test('Navigate closes the sheet and opens the navigation', async () => {
 
   expect(app.getPathname()).toBe('/navigation');
   expect(screen.queryByText(station.address)).toBeNull();
+});
+
+test('Navigate uses the avoid options of the planner', async () => {
+  updateAvoidOptions({ avoidTolls: true });
+  const { services } = await renderApp({ url: '/nearby', api: createFuelApi([station]) });
+  await openStation();
+
+  await press('button', 'Navigate');
+
+  expect(services.routing.calculateRoutes).toHaveBeenCalledWith(
+    expect.objectContaining({ avoidTolls: true }),
+    expect.anything(),
+  );
 });

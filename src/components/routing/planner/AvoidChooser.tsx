@@ -41,7 +41,7 @@ export function AvoidChooser(): ReactNode {
 
   return (
     <View>
-      <Section title={t('avoid.title')}>
+      <Section title={t('avoid.title')} footer={t('avoid.hint')}>
         <View className="px-3 py-2">
           <ChipGroup>
             {AVOID_FLAGS.filter(({ needsMotor }) => hasMotor || !needsMotor).map(
