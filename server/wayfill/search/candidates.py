@@ -42,7 +42,7 @@ def _select_best(query: str, condition: str = "true") -> str:
 
 
 def _select_best_within(cells_parameter: str, condition: str) -> str:
-    cells = f"CAST(CAST(:{cells_parameter} AS text) AS tsquery)"
+    cells = f"(SELECT CAST(CAST(:{cells_parameter} AS text) AS tsquery))"
     return _select_best(
         f"CAST(expression AS tsquery) && {cells}", f"{cells} IS NOT NULL AND {condition}"
     )
@@ -50,16 +50,18 @@ def _select_best_within(cells_parameter: str, condition: str) -> str:
 
 _NEEDS_REGION = f"(SELECT count(*) FROM local_matches) < {SUFFICIENT_MATCH_COUNT}"
 _NEEDS_EVERYWHERE = f"""
-    :allows_unscoped AND {_NEEDS_REGION}
+    (SELECT CAST(:allows_unscoped AS boolean)) AND {_NEEDS_REGION}
     AND (SELECT count(*) FROM region_matches) < {SUFFICIENT_MATCH_COUNT}
 """
 
+# Parameters are read through subqueries. Their values then cannot change the estimated cost, so
+# PostgreSQL reuses one plan; planning takes longer than execution.
 _FIND_CANDIDATES = text(f"""
     WITH candidates AS (
-        SELECT best.* FROM unnest(CAST(:fixed_scopes AS text[])) AS scope,
+        SELECT best.* FROM unnest((SELECT CAST(:fixed_scopes AS text[]))) AS scope,
         LATERAL {_select_best("CAST(scope AS tsquery)")} AS best
         UNION
-        SELECT best.* FROM unnest(CAST(:expressions AS text[])) AS expression,
+        SELECT best.* FROM unnest((SELECT CAST(:expressions AS text[]))) AS expression,
         LATERAL (
             WITH local_matches AS {_select_best_within("local_cells", "true")},
                  region_matches AS {_select_best_within("region_cells", _NEEDS_REGION)}
@@ -74,11 +76,12 @@ _FIND_CANDIDATES = text(f"""
            {select_address_country("coalesce(address.house_number, entry.house_number)")},
            address.number_key, context_words, prominence
     FROM candidates
-    JOIN search_entries AS entry USING (id)
+    -- LIMIT keeps the planner from hashing the whole table.
+    CROSS JOIN LATERAL (SELECT * FROM search_entries WHERE id = candidates.id LIMIT 1) AS entry
     LEFT JOIN LATERAL (
         SELECT * FROM search_addresses
         WHERE entry.kind = 'STREET' AND entry_id = entry.id
-          AND number_key = ANY(CAST(:number_keys AS text[]))
+          AND number_key = ANY(CAST((SELECT CAST(:number_keys AS text[])) AS text[]))
         ORDER BY array_position(CAST(:number_keys AS text[]), number_key) LIMIT 1
     ) AS address ON true
 """)
