@@ -21,6 +21,8 @@ from wayfill.rate_limits.client_limit import ClientRateLimiter, limit_client_rat
 from wayfill.routers import MONITORING_ROUTERS, ROUTERS
 from wayfill.routing.valhalla.client import ValhallaClient
 from wayfill.settings import ApiSettings
+from wayfill.uploads.router import UPLOADS_PATH
+from wayfill.uploads.schemas import MAX_UPLOAD_BYTES
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -74,7 +76,7 @@ def create_app(settings: ApiSettings, basemap: Basemap, clock: Clock = get_syste
         if settings.requests_per_minute
         else None
     )
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_prefix={})
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_prefix={UPLOADS_PATH: MAX_UPLOAD_BYTES})
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,

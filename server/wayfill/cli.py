@@ -9,6 +9,7 @@ import uvicorn
 from wayfill.feeds.cli import feeds_cli, import_files
 from wayfill.observability.logs import LOGGING_CONFIG
 from wayfill.settings import SettingsError, load_settings
+from wayfill.uploads.cli import club_cli
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
@@ -16,6 +17,7 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 cli.command("import")(import_files)
 cli.add_typer(feeds_cli, name="feeds")
+cli.add_typer(club_cli, name="club")
 
 
 @cli.command("serve")

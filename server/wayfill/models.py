@@ -15,7 +15,8 @@ import wayfill.routing.roads.models
 import wayfill.search.models
 import wayfill.sync.models
 import wayfill.tolls.models
-import wayfill.traffic.models  # noqa: F401
+import wayfill.traffic.models
+import wayfill.uploads.models  # noqa: F401
 from wayfill.database import Base
 
 metadata = Base.metadata

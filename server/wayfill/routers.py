@@ -20,6 +20,7 @@ from wayfill.routing.router import router as routing_router
 from wayfill.search.router import router as search_router
 from wayfill.sync.router import router as sync_router
 from wayfill.traffic.router import router as traffic_router
+from wayfill.uploads.router import router as uploads_router
 
 # Probes and scrapers call these, so no rate limit applies.
 MONITORING_ROUTERS = [health_router, observability_router]
@@ -43,4 +44,5 @@ ROUTERS = [
     search_router,
     sync_router,
     traffic_router,
+    uploads_router,
 ]

@@ -5,6 +5,8 @@ from typing import Literal
 from pydantic import EmailStr, Field, FilePath, HttpUrl, PostgresDsn, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from wayfill.auth.schemas import EmailAddress
+
 
 class SettingsError(Exception):
     """An environment variable is missing or invalid."""
@@ -22,6 +24,7 @@ class ApiSettings(DatabaseSettings):
     valhalla_url: HttpUrl
     valhalla_timeout_s: float = Field(default=10, gt=0)
     secret_key: SecretStr = Field(min_length=32)
+    admin_emails: list[EmailAddress] = []
     cors_origins: list[str] = []
     requests_per_minute: int | None = Field(default=None, ge=1)
     database_pool_size: int = Field(default=10, ge=1)

@@ -96,6 +96,7 @@ def run_test_stack(settings: StackSettings, resources: ExitStack) -> None:
     api = resources.enter_context(
         run_api(environment | TEST_ENVIRONMENT, LOOPBACK_HOST, port, reload=False)
     )
+    resources.enter_context(run_job_worker(environment))
     run_steps(database_url, region.startup_steps)
     report_ready(api, port, environment, mailDirectory=str(mail_directory))
     raise SetupError(f"The API exited with status {api.wait()}.")

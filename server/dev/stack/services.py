@@ -25,6 +25,7 @@ def build_environment(
     """Return the server's settings. The caller's environment overrides the defaults."""
     defaults = {
         "SECRET_KEY": _read_secret_key(),
+        "ADMIN_EMAILS": '["admin@example.com"]',
         "CORS_ORIGINS": '["*"]',
         "MAIL_FROM": "wayfill@example.com",
         "TILE_REQUESTS_PER_MINUTE": "600" if os.environ.get("GOOGLE_MAPS_API_KEY") else "100000",

@@ -70,6 +70,7 @@ def test_every_task_in_the_beat_schedule_runs(celery_app, feed_server):
     task_names = [entry["task"] for entry in celery_app.conf.beat_schedule.values()]
     assert {name: celery_app.tasks[name].apply().state for name in task_names} == {
         "feeds.dispatch": "SUCCESS",
+        "uploads.process": "SUCCESS",
         "cleanup.expired_rows": "SUCCESS",
         "cleanup.price_history": "SUCCESS",
     }

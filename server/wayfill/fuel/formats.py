@@ -1,10 +1,12 @@
 """The fuel formats of the import pipeline."""
 
+from dataclasses import replace
 from functools import partial
 
 from wayfill.feeds.formats import FeedFormat, ImportTarget
-from wayfill.fuel.merging.benefits import merge_benefits
+from wayfill.fuel.merging.benefits import check_benefits, merge_benefits
 from wayfill.fuel.merging.feed import merge_feed
+from wayfill.fuel.merging.price_list import check_price_list
 from wayfill.fuel.merging.stations import merge_stations
 from wayfill.fuel.parsers.club import parse_benefit_list, parse_price_list
 from wayfill.fuel.parsers.france import parse_french_feed
@@ -48,12 +50,19 @@ FUEL_FORMATS = (
         targets=(_CHANGE_LOG,),
         file_roles=("stations", "prices"),
     ),
-    FeedFormat(name="fuel-csv", attribution="", parse=parse_price_list, targets=(_SNAPSHOT,)),
+    FeedFormat(
+        name="fuel-csv",
+        attribution="",
+        parse=parse_price_list,
+        targets=(replace(_SNAPSHOT, check=check_price_list),),
+    ),
     FeedFormat(
         name="fuel-benefits",
         attribution="",
         parse=parse_benefit_list,
-        targets=(ImportTarget(FUEL_TARGET_NAME, (STAGED_BENEFITS,), merge_benefits),),
+        targets=(
+            ImportTarget(FUEL_TARGET_NAME, (STAGED_BENEFITS,), merge_benefits, check_benefits),
+        ),
     ),
 )
 

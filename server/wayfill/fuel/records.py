@@ -38,9 +38,13 @@ class PriceRecord(NamedTuple):
     updated_at: datetime
     is_fallback: bool = False
     """Used only if the station has no other price for the fuel, such as an attended price."""
+    row_number: int | None = None
+    """Set by formats that report errors by row."""
 
 
 class BenefitRecord(NamedTuple):
+    row_number: int
+    operator: str | None
     operator_key: str | None
     station_id: str | None
 

@@ -1,4 +1,4 @@
-"""Assembles the Celery application: the feeds and the periodic clean-up."""
+"""Assembles the Celery application: the feeds, uploads and the periodic clean-up."""
 
 from collections.abc import Callable
 from datetime import datetime, timedelta
@@ -15,10 +15,12 @@ from wayfill.feeds.settings import FeedSettings
 from wayfill.feeds.tasks import add_feed_tasks
 from wayfill.fuel.history import delete_old_price_changes
 from wayfill.rate_limits.service import delete_expired_counters
+from wayfill.uploads.tasks import add_upload_tasks, delete_old_jobs
 
 CLEANUP_STEPS: tuple[Callable[[Connection, datetime], None], ...] = (
     delete_expired_counters,
     delete_expired_rows,
+    delete_old_jobs,
 )
 """Run hourly, each in its own transaction."""
 
@@ -39,6 +41,7 @@ def create_celery_app(settings: JobSettings, clock: Clock = get_system_time) -> 
     # The engine connects on first use, which is after the worker has forked.
     engine = create_batch_engine(settings.database_url)
     add_feed_tasks(app, engine, settings.feeds, clock)
+    add_upload_tasks(app, engine, clock)
 
     @app.task(name="cleanup.expired_rows", shared=False)
     def delete_expired_rows() -> None:

@@ -94,12 +94,12 @@ def _find_header(lines: _LineReader, layout: CsvLayout) -> _Header:
             cells = next(_read_cells([line], dialect, is_strict=False), [])
             columns = [_normalize_column(cell, layout) for cell in cells]
             missing = [name for name in layout.required_columns if name not in columns]
-            if not missing:
+            if not missing and _has_template_column(columns, layout):
                 _check_columns(columns, layout)
                 return _Header(columns, dialect)
             fewest_missing = min(fewest_missing, missing, key=len)
     raise FileFormatError(
-        f"no header row has the columns {', '.join(fewest_missing)} "
+        f"no header row has the columns {', '.join(fewest_missing or layout.template_columns)} "
         f"(accepted delimiters: {', '.join(map(repr, layout.delimiters))})"
     )
 
@@ -110,6 +110,11 @@ def _normalize_column(cell: str, layout: CsvLayout) -> str:
         if re.sub(r"[\W_]", "", name) == template_column.replace("_", ""):
             return template_column
     return name
+
+
+def _has_template_column(columns: list[str], layout: CsvLayout) -> bool:
+    """Tells the header from a title if all of a template's columns are optional."""
+    return not layout.template_columns or not set(columns).isdisjoint(layout.template_columns)
 
 
 def _check_columns(columns: list[str], layout: CsvLayout) -> None:

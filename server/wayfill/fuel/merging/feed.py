@@ -17,10 +17,14 @@ MAX_CLOCK_SKEW = timedelta(hours=24)
 
 
 def merge_feed(context: ImportContext, *, is_change_log: bool) -> None:
-    """The stations are always a snapshot. So are the prices, unless `is_change_log`."""
+    """Unless the import is partial, the stations are a snapshot.
+
+    So are the prices, unless `is_change_log`.
+    """
     _reject_unusable_prices(context)
     captured_at = _get_capture_time(context)
-    refuse_older_capture(context, captured_at)
+    if not context.options.is_partial:
+        refuse_older_capture(context, captured_at)
     prefix_staged_ids(context, STAGED_STATIONS)
     prefix_staged_ids(context, STAGED_PRICES, "station_id")
 
@@ -31,7 +35,7 @@ def merge_feed(context: ImportContext, *, is_change_log: bool) -> None:
           AND NOT EXISTS (SELECT FROM staged_fuel_stations WHERE id = station.id)
     """)
     merge_stations(context, is_osm=False)
-    if not is_change_log:
+    if not is_change_log and not context.options.is_partial:
         withdraw_missing_prices(context, captured_at)
     apply_staged_prices(context)
     update_price_levels(context)

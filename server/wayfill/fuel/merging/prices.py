@@ -28,6 +28,7 @@ def withdraw_missing_prices(context: ImportContext, captured_at: datetime) -> No
     refuse_mass_deletion(
         context, STAGED_PRICES.label, deleted_count=withdrawn_count, existing_count=existing_count
     )
+    context.report.deleted_counts[STAGED_PRICES.label] += withdrawn_count
 
 
 def apply_staged_prices(context: ImportContext) -> None:

@@ -1,58 +1,98 @@
 """`fuel-csv` and `fuel-benefits`: the club's own price lists and benefit programme."""
 
 from collections.abc import Iterator
-from typing import BinaryIO
+from datetime import datetime
+from typing import Annotated, BinaryIO
+from zoneinfo import ZoneInfo
 
+from pydantic import BaseModel
+
+from wayfill.feeds.cells import (
+    CodeCell,
+    DateTimeCell,
+    HoursCell,
+    IdentifierCell,
+    LatitudeCell,
+    LongitudeCell,
+    TextCell,
+    accept_members,
+    accept_range,
+)
 from wayfill.feeds.errors import RecordError
-from wayfill.feeds.fields import clean_text, parse_identifier, parse_iso_time, parse_position
 from wayfill.feeds.names import get_operator_key
-from wayfill.feeds.readers.csv import CsvLayout, CsvRow, parse_csv
-from wayfill.feeds.records import ParsedItem
+from wayfill.feeds.readers.spreadsheet import parse_spreadsheet
+from wayfill.feeds.records import ParsedItem, Record
 from wayfill.fuel.enums import FuelType
-from wayfill.fuel.records import BenefitRecord, PriceRecord, build_station, parse_price
+from wayfill.fuel.records import (
+    MAX_PRICE,
+    MIN_PRICE,
+    BenefitRecord,
+    PriceRecord,
+    StationRecord,
+    build_station,
+)
 
-PRICE_LIST_LAYOUT = CsvLayout(("station_id", "lat", "lng", "fuel_type", "price", "updated_at"))
-BENEFIT_LAYOUT = CsvLayout(("operator", "station_id"))
-STATION_TEXT_COLUMNS = ("name", "operator", "street", "postcode", "city", "opening_hours")
+STATION_TEXT_COLUMNS = {"name", "operator", "street", "postcode", "city", "opening_hours"}
+
+
+class PriceColumns(BaseModel):
+    station_id: IdentifierCell
+    name: TextCell | None = None
+    operator: TextCell | None = None
+    street: TextCell | None = None
+    postcode: CodeCell | None = None
+    city: TextCell | None = None
+    lat: LatitudeCell
+    lng: LongitudeCell
+    opening_hours: HoursCell | None = None
+    fuel_type: Annotated[FuelType, accept_members(FuelType)]
+    price: Annotated[float, accept_range(MIN_PRICE, MAX_PRICE, " EUR")]
+    updated_at: DateTimeCell
+
+
+class BenefitColumns(BaseModel):
+    operator: TextCell | None = None
+    station_id: TextCell | None = None
 
 
 def parse_price_list(streams: Iterator[BinaryIO]) -> Iterator[ParsedItem]:
     """Each row is one price at one time. A station's first valid row describes the station."""
-    station_ids: set[str] = set()
+    stations: dict[str, StationRecord] = {}
 
-    def parse_row(row: CsvRow) -> Iterator[ParsedItem]:
-        price = _parse_price(row)
-        position = parse_position(row["lat"], row["lng"])
-        if price.station_id not in station_ids:
-            station_ids.add(price.station_id)
-            texts = {column: row.get(column) for column in STATION_TEXT_COLUMNS}
-            yield build_station(price.station_id, position, **texts)
-        yield price
+    def build_records(row: PriceColumns, row_number: int) -> Iterator[Record]:
+        position = (row.lat, row.lng)
+        station = stations.get(row.station_id)
+        if station is None:
+            texts = {column: getattr(row, column) for column in STATION_TEXT_COLUMNS}
+            station = build_station(row.station_id, position, **texts)
+            yield station
+        elif (station.lat, station.lng) != position:
+            reason = "station_id has another position in an earlier row"
+            raise RecordError(reason, row.station_id, "station_id")
+        updated_at = _add_time_zone(row.updated_at, station.time_zone)
+        stations[station.id] = station
+        price = round(row.price, 3)
+        yield PriceRecord(station.id, row.fuel_type, price, updated_at, row_number=row_number)
 
-    for stream in streams:
-        yield from parse_csv(stream, PRICE_LIST_LAYOUT, parse_row)
+    return parse_spreadsheet(streams, PriceColumns, build_records)
 
 
-def _parse_price(row: CsvRow) -> PriceRecord:
-    fuel_name = row["fuel_type"].strip().upper()
-    if fuel_name not in FuelType:
-        raise RecordError(f"fuel_type is not one of {', '.join(FuelType)}", fuel_name, "fuel_type")
-    return PriceRecord(
-        station_id=parse_identifier(row["station_id"], "station_id"),
-        fuel_type=FuelType(fuel_name),
-        price=parse_price(row["price"]),
-        updated_at=parse_iso_time(row["updated_at"], "updated_at"),
-    )
+def _add_time_zone(time: datetime, time_zone: str) -> datetime:
+    if time.tzinfo is not None:
+        return time
+    local_time = time.replace(tzinfo=ZoneInfo(time_zone))
+    if local_time.utcoffset() != local_time.replace(fold=1).utcoffset():
+        reason = "updated_at is ambiguous, because the clocks changed in that hour; add +HH:MM"
+        raise RecordError(reason, time, "updated_at")
+    return local_time
 
 
 def parse_benefit_list(streams: Iterator[BinaryIO]) -> Iterator[ParsedItem]:
-    for stream in streams:
-        yield from parse_csv(stream, BENEFIT_LAYOUT, _parse_membership)
+    return parse_spreadsheet(streams, BenefitColumns, _build_membership)
 
 
-def _parse_membership(row: CsvRow) -> Iterator[BenefitRecord]:
-    operator_key = get_operator_key(row["operator"]) or None
-    station_id = clean_text(row["station_id"])
-    if (operator_key is None) == (station_id is None):
+def _build_membership(row: BenefitColumns, row_number: int) -> Iterator[BenefitRecord]:
+    if (row.operator is None) == (row.station_id is None):
         raise RecordError("exactly one of operator and station_id must be filled in")
-    yield BenefitRecord(operator_key, station_id)
+    operator_key = None if row.operator is None else get_operator_key(row.operator)
+    yield BenefitRecord(row_number, row.operator, operator_key, row.station_id)
