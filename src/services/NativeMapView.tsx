@@ -7,13 +7,30 @@ import {
   type CameraRef,
   type LayerProps,
   type MapRef,
+  type PressEventWithFeatures,
   type ViewState,
 } from '@maplibre/maplibre-react-native';
-import { Fragment, memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { Feature } from 'geojson';
+import {
+  Fragment,
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 
 import { fromCoordinates, toCoordinates } from '@/utils/geo';
 
-import { NO_PADDING, type MapCamera, type MapOverlay, type MapViewProps } from './mapView';
+import {
+  NO_PADDING,
+  type MapCamera,
+  type MapOverlay,
+  type MapViewProps,
+  type OverlayLayer,
+} from './mapView';
 
 function toViewState(camera: MapCamera) {
   const { pitch, bearing, padding = NO_PADDING } = camera;
@@ -27,7 +44,35 @@ function omitUndefined<T extends object>(object: T): T {
   return Object.fromEntries(Object.entries(object).filter(([, value]) => value !== undefined)) as T;
 }
 
-const Overlay = memo(function Overlay({ id, data, layers, lineMetrics, onPress }: MapOverlay) {
+/**
+ * The event lists every feature in a 44 pt square, in no defined order, so among close pins its
+ * first entry is arbitrary. The topmost feature at the pressed point takes precedence.
+ */
+async function findPressedFeature(
+  map: MapRef,
+  layers: OverlayLayer[],
+  { point, features }: PressEventWithFeatures,
+): Promise<Feature | undefined> {
+  if (features.length <= 1) return features[0];
+  for (const { id } of [...layers].reverse()) {
+    const [feature] = await map.queryRenderedFeatures(point, { layers: [id] });
+    if (feature) return feature;
+  }
+  return features[0];
+}
+
+interface OverlayProps extends MapOverlay {
+  mapRef: RefObject<MapRef | null>;
+}
+
+const Overlay = memo(function Overlay({
+  id,
+  data,
+  layers,
+  lineMetrics,
+  onPress,
+  mapRef,
+}: OverlayProps) {
   const serializedData = useMemo(() => JSON.stringify(data), [data]);
   return (
     <GeoJSONSource
@@ -37,9 +82,10 @@ const Overlay = memo(function Overlay({ id, data, layers, lineMetrics, onPress }
       lineMetrics={lineMetrics}
       onPress={
         onPress &&
-        ((event) => {
+        (async (event) => {
           event.stopPropagation();
-          const [feature] = event.nativeEvent.features;
+          const feature =
+            mapRef.current && (await findPressedFeature(mapRef.current, layers, event.nativeEvent));
           if (feature) onPress(feature);
         })
       }
@@ -65,7 +111,8 @@ export function NativeMapView({
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
   const [initialViewState] = useState(() => omitUndefined(toViewState(camera)));
-  const [isReady, setIsReady] = useState(false);
+  const [styleLoadCount, setStyleLoadCount] = useState(0);
+  const isReady = styleLoadCount > 0;
   const serializedStyle = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
   useEffect(() => {
@@ -82,10 +129,15 @@ export function NativeMapView({
   }
 
   async function handleStyleLoad(): Promise<void> {
-    setIsReady(true);
+    setStyleLoadCount((count) => count + 1);
     const viewState = await mapRef.current?.getViewState();
     if (viewState) reportViewport(viewState, false);
   }
+
+  // Native layers stack in mount order, and Android restores them after a style change in hash
+  // order. A new style or a new set of layers therefore remounts all overlays.
+  const layerIds = overlays.flatMap(({ layers }) => layers.map(({ id }) => id));
+  const overlaysKey = [styleLoadCount, ...layerIds].join();
 
   return (
     <Map
@@ -105,10 +157,9 @@ export function NativeMapView({
     >
       <Camera ref={cameraRef} testID="map-camera" initialViewState={initialViewState} />
       <Images images={images} />
-      {/* Native layers stack in mount order, so a change to the set of layers remounts all. */}
-      <Fragment key={overlays.flatMap(({ layers }) => layers.map(({ id }) => id)).join()}>
+      <Fragment key={overlaysKey}>
         {overlays.map((overlay) => (
-          <Overlay key={overlay.id} {...overlay} />
+          <Overlay key={overlay.id} {...overlay} mapRef={mapRef} />
         ))}
       </Fragment>
     </Map>

@@ -13,6 +13,8 @@ const nativeModule = {
   onLog: () => ({ remove() {} }),
   setStop: jest.fn(async () => {}),
   getViewState: async () => VIEW_STATE,
+  queryRenderedFeaturesWithPoint: async (_tag, _point, [layerId]) =>
+    layerId === 'place-pins' ? [feature] : [neighbour],
 };
 const { getEnforcing } = TurboModuleRegistry;
 jest
@@ -23,6 +25,7 @@ jest.spyOn(Image, 'resolveAssetSource').mockReturnValue({ uri: 'pin.png', scale:
 const { NativeMapView } = require('@/services/NativeMapView');
 
 const feature = createPointFeature({ lat: 47, lng: 9 }, { id: 'pin' });
+const neighbour = createPointFeature({ lat: 47.001, lng: 9 }, { id: 'neighbour' });
 
 function renderMap() {
   const overlay = {
@@ -104,14 +107,36 @@ test('a new camera moves the native camera', async () => {
   );
 });
 
-test('a feature press reaches its overlay and not the map', () => {
+test('a feature press reaches its overlay and not the map', async () => {
   const { overlay } = renderMap();
   const event = { nativeEvent: { features: [feature] }, stopPropagation: jest.fn() };
 
-  screen.getByTestId('map-source-places').props.onPress(event);
+  await screen.getByTestId('map-source-places').props.onPress(event);
 
   expect(overlay.onPress).toHaveBeenCalledWith(feature);
   expect(event.stopPropagation).toHaveBeenCalled();
+});
+
+test('among close features, the topmost one at the pressed point is reported', async () => {
+  const { overlay } = renderMap();
+  const nativeEvent = { point: [100, 200], features: [neighbour, feature] };
+
+  await screen
+    .getByTestId('map-source-places')
+    .props.onPress({ nativeEvent, stopPropagation() {} });
+
+  expect(overlay.onPress.mock.calls).toEqual([[feature]]);
+});
+
+test('a loaded style remounts the overlays, which restores their order', async () => {
+  renderMap();
+  await loadStyle();
+  const previousSource = screen.getByTestId('map-source-places');
+
+  await loadStyle();
+
+  expect(previousSource).not.toBeOnTheScreen();
+  expect(screen.getByTestId('map-source-places')).toBeOnTheScreen();
 });
 
 test('a long press reports its position', () => {
