@@ -67,6 +67,24 @@ def test_untrusted_certificate_is_refused(start_client, tls_context):
     assert (response.status_code, mailbox.messages) == (503, [])
 
 
+def test_implicit_tls_delivers_to_a_trusted_server(
+    start_client, tls_context, certificate_path, monkeypatch
+):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+
+    with run_smtp_server(ssl_context=tls_context) as mailbox:
+        request_code(start_client(**mailbox.settings | {"smtp_security": "tls"}))
+
+    assert mailbox.recipients == [EMAIL]
+
+
+def test_implicit_tls_refuses_an_untrusted_certificate(start_client, tls_context):
+    with run_smtp_server(ssl_context=tls_context) as mailbox:
+        response = request_code(start_client(**mailbox.settings | {"smtp_security": "tls"}))
+
+    assert (response.status_code, mailbox.messages) == (503, [])
+
+
 def test_unreachable_server_is_reported(start_mail_client):
     response = request_code(start_mail_client(smtp_port=CLOSED_PORT))
 
