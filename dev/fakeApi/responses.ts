@@ -2,6 +2,7 @@
 
 import type { Schemas } from '@/api/client';
 import type { paths } from '@/api/schema';
+import type { SyncedRecord } from '@/sync/replica';
 
 type Method = 'get' | 'post' | 'put' | 'delete';
 
@@ -61,7 +62,9 @@ const memberCard: Schemas['MemberCard'] = {
 const emptyList = { items: [], nextCursor: null, totalCount: 0, isTotalCountCapped: false };
 
 /** A collection that accepts every upload and never has a change to pull. */
-function createCollectionHandlers<Item>() {
+function createCollectionHandlers<Item extends SyncedRecord>(getKey: (item: Item) => string) {
+  const toStoredVersion = (item: Item): Item | Schemas['Tombstone'] =>
+    item.deleted ? { key: getKey(item), updatedAt: item.updatedAt, deleted: true } : item;
   return {
     get: () => ({
       items: [],
@@ -70,7 +73,7 @@ function createCollectionHandlers<Item>() {
       serverTime: new Date().toISOString(),
     }),
     put: ({ items }: { items: Item[] }) => ({
-      results: items.map((item) => ({ item, error: null })),
+      results: items.map((item) => ({ item: toStoredVersion(item), error: null })),
     }),
   };
 }
@@ -91,8 +94,10 @@ export const handlers: Handlers = {
     }),
   },
   '/member-card': { get: () => memberCard },
-  '/favourites': createCollectionHandlers<Schemas['Favourite']>(),
-  '/routes': createCollectionHandlers<Schemas['SavedRoute']>(),
+  '/favourites': createCollectionHandlers<Schemas['Favourite']>(
+    ({ targetType, targetId }) => `${targetType}:${targetId}`,
+  ),
+  '/routes': createCollectionHandlers<Schemas['SavedRoute']>(({ id }) => `ROUTE:${id}`),
   '/feedback': { post: () => null },
   '/coverage': { get: () => ({ bounds: null, center: position, isDemo: true, attributions: [] }) },
   '/map/pins': { get: () => ({ pins: [pin], clusters: [], cheapest: pin }) },

@@ -9,6 +9,7 @@ import { createSyncedCollection } from './syncedCollection';
 
 export type SavedRoute = Schemas['SavedRoute'];
 
+/** The server's key, by which a tombstone names its route. */
 function getRouteKey({ id }: Pick<SavedRoute, 'id'>): string {
   return `ROUTE:${id}`;
 }

@@ -6,6 +6,12 @@ export interface SyncedRecord {
   deleted?: boolean;
 }
 
+/** What the server keeps of a deleted record. */
+export interface Tombstone {
+  key: string;
+  updatedAt: string;
+}
+
 export interface PendingChange<Item> {
   record: Item;
   /** The newest server time known at the edit. The edit is ordered after it. */
@@ -78,15 +84,19 @@ export function setChangeError<Item>(
   return { ...replica, pending: { ...replica.pending, [key]: { ...change, errorCode } } };
 }
 
+function isTombstone(record: SyncedRecord | Tombstone): record is Tombstone {
+  return 'key' in record;
+}
+
 export function applyServerRecords<Item extends SyncedRecord>(
   replica: Replica<Item>,
-  records: Item[],
+  records: (Item | Tombstone)[],
   getKey: (record: Item) => string,
 ): Replica<Item> {
   const confirmed = { ...replica.confirmed };
   let { latestUpdatedAtMs } = replica;
   for (const record of records) {
-    if (record.deleted) delete confirmed[getKey(record)];
+    if (isTombstone(record)) delete confirmed[record.key];
     else confirmed[getKey(record)] = record;
     latestUpdatedAtMs = Math.max(latestUpdatedAtMs, Date.parse(record.updatedAt));
   }

@@ -9,6 +9,7 @@ import {
   type PendingChange,
   type Replica,
   type SyncedRecord,
+  type Tombstone,
 } from './replica';
 import { stampChanges, type ClockSample } from './timestamps';
 
@@ -17,14 +18,14 @@ const UPLOAD_BATCH_SIZE = 50;
 const RETRYABLE_STATUSES = [401, 408, 429];
 
 export interface ChangePage<Item> {
-  items: Item[];
+  items: (Item | Tombstone)[];
   nextCursor: string;
   hasMore: boolean;
   serverTime: string;
 }
 
 export interface UploadResult<Item> {
-  item: Item | null;
+  item: Item | Tombstone | null;
   error: { code: string } | null;
 }
 

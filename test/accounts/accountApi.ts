@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { setFavourite } from '@/store/favouritesStore';
+import { getTargetKey, setFavourite } from '@/store/favouritesStore';
 
 import { createErrorResponse, FakeApi } from '../fakes/fakeApi';
 import { advanceTime } from '../renderApp';
@@ -20,8 +20,13 @@ export function createChangePage(items = []) {
   return { items, nextCursor: 'end', hasMore: false, serverTime: new Date().toISOString() };
 }
 
+function toStoredVersion(item) {
+  const key = item.targetType ? getTargetKey(item) : `ROUTE:${item.id}`;
+  return item.deleted ? { key, updatedAt: item.updatedAt, deleted: true } : item;
+}
+
 export function acceptUpload({ body }) {
-  return { results: body.items.map((item) => ({ item, error: null })) };
+  return { results: body.items.map((item) => ({ item: toStoredVersion(item), error: null })) };
 }
 
 /** An API that signs in any address with CODE. The token and the user id are the address. */

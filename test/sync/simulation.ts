@@ -29,7 +29,9 @@ export class ModelServer {
       const stored = this.rows.get(record.id)?.record;
       const winsTie = record.updatedAt === stored?.updatedAt && record.deleted && !stored.deleted;
       if (!stored || record.updatedAt > stored.updatedAt || winsTie) {
-        this.rows.set(record.id, { record, revision: ++this.revision });
+        const { id: key, updatedAt, deleted } = record;
+        const version = deleted ? { key, updatedAt, deleted } : record;
+        this.rows.set(key, { record: version, revision: ++this.revision });
       }
       return { item: this.rows.get(record.id).record, error: null };
     });

@@ -3,6 +3,7 @@ from dataclasses import replace
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
 from tests.support.accounts import (
     build_favourite,
@@ -12,10 +13,12 @@ from tests.support.accounts import (
     upload_items,
 )
 from wayfill.sync.collections import FAVOURITES
+from wayfill.sync.models import SyncedRecordRow
 
 EARLIER = "2027-01-12T08:00:00Z"
 LATER = "2027-01-12T09:30:00Z"
 YEAR_AHEAD = "2028-01-12T10:00:00Z"
+TOMBSTONE = {"key": "FUEL:station-1", "updatedAt": "2027-01-12T09:00:00Z", "deleted": True}
 
 
 @pytest.fixture
@@ -37,13 +40,29 @@ def test_newer_version_replaces_the_stored_one(upload, pull):
     assert pull()["items"] == [renamed]
 
 
+def test_deletion_erases_the_content_from_the_database(upload, engine):
+    upload(build_favourite())
+
+    upload(build_favourite(deleted=True))
+
+    with engine.connect() as connection:
+        assert connection.scalars(select(SyncedRecordRow.document)).all() == [TOMBSTONE]
+
+
+def test_newer_upload_replaces_a_tombstone(upload, pull):
+    upload(build_favourite(deleted=True))
+
+    upload(build_favourite(updatedAt=LATER))
+
+    assert pull()["items"] == [build_favourite(updatedAt=LATER)]
+
+
 def test_older_upload_does_not_revive_a_tombstone(upload):
-    tombstone = build_favourite(deleted=True)
-    upload(tombstone)
+    upload(build_favourite(deleted=True))
 
     [result] = upload(build_favourite(id="other-device", updatedAt=EARLIER))
 
-    assert result == {"item": tombstone, "error": None}
+    assert result == {"item": TOMBSTONE, "error": None}
 
 
 @pytest.mark.parametrize("deleted_flags", [(True, False), (False, True)])
@@ -51,7 +70,7 @@ def test_deletion_wins_a_tie(upload, pull, deleted_flags):
     for deleted in deleted_flags:
         upload(build_favourite(deleted=deleted))
 
-    assert pull()["items"] == [build_favourite(deleted=True)]
+    assert pull()["items"] == [TOMBSTONE]
 
 
 def test_one_target_with_two_ids_is_one_favourite(upload, pull):
@@ -78,13 +97,13 @@ def test_future_time_is_clamped_to_the_server_time(upload):
 def test_retried_future_write_does_not_revive_a_later_deletion(upload, pull, clock):
     upload(build_favourite(updatedAt=YEAR_AHEAD))
     clock.advance(minutes=1)
-    tombstone = build_favourite(deleted=True, updatedAt="2027-01-12T10:01:00Z")
-    upload(tombstone)
+    deleted_at = "2027-01-12T10:01:00Z"
+    upload(build_favourite(deleted=True, updatedAt=deleted_at))
     clock.advance(minutes=1)
 
     upload(build_favourite(updatedAt=YEAR_AHEAD))
 
-    assert pull()["items"] == [tombstone]
+    assert pull()["items"] == [TOMBSTONE | {"updatedAt": deleted_at}]
 
 
 def test_cursor_pages_through_all_changes(upload, pull):

@@ -14,7 +14,7 @@ from wayfill.members.service import find_member_card
 from wayfill.schemas import ApiModel
 from wayfill.sync.collections import FAVOURITES, ROUTES
 from wayfill.sync.pull import list_records
-from wayfill.sync.schemas import Favourite, SavedRoute
+from wayfill.sync.schemas import Favourite, SavedRoute, Tombstone
 
 
 class AccountExport(ApiModel):
@@ -22,8 +22,8 @@ class AccountExport(ApiModel):
     user: User
     signed_in_at: list[datetime]
     member_card: MemberCard | None
-    favourites: list[Favourite]
-    routes: list[SavedRoute]
+    favourites: list[Favourite | Tombstone]
+    routes: list[SavedRoute | Tombstone]
 
 
 async def build_account_export(

@@ -1,10 +1,11 @@
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_
 
 from wayfill.sync.models import SyncedRecordRow
-from wayfill.sync.schemas import Favourite, SavedRoute, SyncedRecord
+from wayfill.sync.schemas import Favourite, SavedRoute, SyncedRecord, Tombstone
 
 
 @dataclass(frozen=True)
@@ -16,6 +17,11 @@ class Collection[RecordT: SyncedRecord]:
 
     def build_filter(self, user_id: UUID) -> ColumnElement[bool]:
         return and_(SyncedRecordRow.user_id == user_id, SyncedRecordRow.collection == self.name)
+
+    def parse_document(self, document: dict[str, Any]) -> RecordT | Tombstone:
+        if document["deleted"]:
+            return Tombstone.model_validate(document)
+        return self.record_class.model_validate(document)
 
 
 FAVOURITES = Collection("favourites", Favourite, max_record_count=1000)

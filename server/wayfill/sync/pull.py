@@ -11,7 +11,7 @@ from wayfill.pagination import MAX_PAGE_SIZE, decode_cursor, encode_cursor
 from wayfill.schemas import ApiModel
 from wayfill.sync.collections import Collection
 from wayfill.sync.models import SyncedRecordRow
-from wayfill.sync.schemas import ChangePage, SyncedRecord
+from wayfill.sync.schemas import ChangePage, SyncedRecord, Tombstone
 
 
 class ChangeQuery(ApiModel):
@@ -41,7 +41,7 @@ async def list_changes[RecordT: SyncedRecord](
     page_rows = rows[: query.limit]
     next_revision = page_rows[-1].revision if page_rows else last_revision
     return ChangePage(
-        items=[collection.record_class.model_validate(row.document) for row in page_rows],
+        items=[collection.parse_document(row.document) for row in page_rows],
         next_cursor=encode_cursor(RevisionCursor(revision=next_revision)),
         has_more=len(rows) > query.limit,
         server_time=now,
@@ -50,10 +50,10 @@ async def list_changes[RecordT: SyncedRecord](
 
 async def list_records[RecordT: SyncedRecord](
     connection: AsyncConnection, collection: Collection[RecordT], user_id: UUID
-) -> list[RecordT]:
+) -> list[RecordT | Tombstone]:
     documents = await connection.scalars(
         select(SyncedRecordRow.document)
         .where(collection.build_filter(user_id))
         .order_by(SyncedRecordRow.revision)
     )
-    return [collection.record_class.model_validate(document) for document in documents]
+    return [collection.parse_document(document) for document in documents]

@@ -17,7 +17,7 @@ from wayfill.rate_limits.service import RateLimit, enforce_rate_limit
 from wayfill.sync.collections import Collection
 from wayfill.sync.merge import UploadMerger, hash_record
 from wayfill.sync.models import ClampedWriteRow, SyncedRecordRow
-from wayfill.sync.schemas import SyncedRecord, UploadResponse, UploadResult
+from wayfill.sync.schemas import SyncedRecord, Tombstone, UploadResponse, UploadResult
 
 UPLOAD_LIMIT = RateLimit("sync-uploads", max_requests=600, window=timedelta(hours=1))
 CLAMPED_WRITE_RETENTION = timedelta(days=400)
@@ -86,9 +86,7 @@ async def load_merger[RecordT: SyncedRecord](
         select(func.count()).where(collection.build_filter(user_id), ~SyncedRecordRow.is_deleted)
     )
     return UploadMerger(
-        records_by_key={
-            key: collection.record_class.model_validate(document) for key, document in stored_rows
-        },
+        records_by_key={key: collection.parse_document(document) for key, document in stored_rows},
         clamped_hashes=set(clamped_hashes),
         remaining_capacity=collection.max_record_count - active_count.scalar_one(),
         now=now,
@@ -108,7 +106,7 @@ async def save_records[RecordT: SyncedRecord](
     connection: AsyncConnection,
     collection: Collection[RecordT],
     user_id: UUID,
-    records: Sequence[RecordT],
+    records: Sequence[RecordT | Tombstone],
     last_revision: int,
 ) -> None:
     statement = insert(SyncedRecordRow).values(user_id=user_id, collection=collection.name)

@@ -17,6 +17,17 @@ from wayfill.schemas import ApiModel, Latitude, Longitude, RequiredShortText, Sh
 MAX_UPLOAD_SIZE = 100
 
 
+class Tombstone(ApiModel):
+    """What remains of a deleted record: enough to reject an older upload of it."""
+
+    key: str = Field(description="`<targetType>:<targetId>` or `ROUTE:<id>`")
+    updated_at: AwareDatetime
+    deleted: Literal[True]
+
+    def get_key(self) -> str:
+        return self.key
+
+
 class SyncedRecord(ApiModel):
     id: RequiredShortText
     updated_at: AwareDatetime
@@ -48,7 +59,7 @@ class SavedRoute(SyncedRecord):
     source: Literal["APP", "WEB"]
 
     def get_key(self) -> str:
-        return self.id
+        return f"ROUTE:{self.id}"
 
 
 def capture_validation_error(value: object, validate: ValidatorFunctionWrapHandler) -> object:
@@ -68,7 +79,7 @@ class Upload[RecordT](ApiModel):
 
 
 class UploadResult[RecordT](ApiModel):
-    item: RecordT | None = Field(description="The version that the server now holds")
+    item: RecordT | Tombstone | None = Field(description="The version that the server now holds")
     error: ErrorResponse | None = Field(description="Why the item was rejected")
 
 
@@ -77,7 +88,7 @@ class UploadResponse[RecordT](ApiModel):
 
 
 class ChangePage[RecordT](ApiModel):
-    items: list[RecordT]
+    items: list[RecordT | Tombstone]
     next_cursor: str = Field(description="Send it with the next pull, also after the last page")
     has_more: bool
     server_time: datetime
