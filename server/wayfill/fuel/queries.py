@@ -4,14 +4,16 @@ from functools import cache
 from typing import Any
 
 from sqlalchemy import (
-    JSON,
     ColumnElement,
     DateTime,
     Double,
+    FromClause,
+    Label,
     Select,
     Text,
     and_,
     bindparam,
+    cast,
     false,
     func,
     literal_column,
@@ -20,6 +22,7 @@ from sqlalchemy import (
 )
 
 from wayfill.feeds.models import DataSource
+from wayfill.fuel.enums import FuelType
 from wayfill.fuel.filters import get_filter_conditions
 from wayfill.fuel.models import FuelPrice, FuelStation, FuelStationRecord
 from wayfill.fuel.schemas import FuelSort
@@ -34,24 +37,31 @@ IS_IN_RADIUS: ColumnElement[bool] = func.ST_DWithin(
     FuelStation.location, _ORIGIN, bindparam("radius_m", type_=Double), false()
 )
 
-_PRICES_JSON = (
-    select(
-        func.json_agg(
-            func.json_build_object(
-                *(literal_column("'fuelType'"), FuelPrice.fuel_type),
-                *(literal_column("'pricePerUnit'"), FuelPrice.price),
-                *(literal_column("'updatedAt'"), FuelPrice.updated_at),
-                *(literal_column("'level'"), FuelPrice.level),
-                *(literal_column("'isStale'"), FuelPrice.updated_at < FRESH_SINCE),
-            ),
-            type_=JSON,
-        )
-    )
-    .where(FuelPrice.station_id == FuelStation.id)
-    .correlate(FuelStation)
-    .scalar_subquery()
+_FUEL_ORDER = func.array_position(
+    literal_column(f"'{{{','.join(FuelType)}}}'::text[]"), FuelPrice.fuel_type
 )
-STATION_COLUMNS = (
+
+
+def _select_prices_json(stations: FromClause) -> Label[str]:
+    """Select a station's `FuelPrice` schemas as JSON text, which a list passes on unparsed."""
+    prices = (
+        select(
+            FuelPrice.fuel_type.label("fuelType"),
+            FuelPrice.price.label("pricePerUnit"),
+            FuelPrice.updated_at.label("updatedAt"),
+            FuelPrice.level,
+            (FuelPrice.updated_at < FRESH_SINCE).label("isStale"),
+        )
+        .where(FuelPrice.station_id == stations.c.id)
+        .correlate(stations)
+        .order_by(_FUEL_ORDER)
+        .subquery("prices")
+    )
+    as_text = cast(func.json_agg(prices.table_valued()), Text)
+    return select(func.coalesce(as_text, literal_column("'[]'"))).label("prices_json")
+
+
+_SITE_COLUMNS = (
     FuelStation.id,
     FuelStation.name,
     FuelStation.operator,
@@ -63,8 +73,8 @@ STATION_COLUMNS = (
     FuelStation.benefit_programme,
     FuelStation.opening_hours,
     FuelStation.time_zone,
-    _PRICES_JSON.label("prices"),
 )
+STATION_COLUMNS = (*_SITE_COLUMNS, _select_prices_json(FuelStation.__table__))
 
 RESOLVED_STATION_ID = (
     select(FuelStationRecord.station_id)
@@ -101,7 +111,7 @@ def build_list_statement(
     is_fresh = FuelPrice.updated_at >= FRESH_SINCE
     matches = (
         select(
-            FuelStation.id,
+            *_SITE_COLUMNS,
             FuelPrice.price,
             DISTANCE_M.label("distance_m"),
             and_(
@@ -130,14 +140,6 @@ def build_list_statement(
         ]
         page_query = page_query.where(tuple_(*sort_key) > tuple_(*cursor_key))
     page = page_query.subquery("page")
-    return (
-        select(
-            *STATION_COLUMNS,
-            page.c.price,
-            page.c.distance_m,
-            page.c.is_cheapest,
-            page.c.total_count,
-        )
-        .join_from(page, FuelStation, FuelStation.id == page.c.id)
-        .order_by(*(page.c[name] for name in sort_columns))
+    return select(page, _select_prices_json(page)).order_by(
+        *(page.c[name] for name in sort_columns)
     )

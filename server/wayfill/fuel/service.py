@@ -3,12 +3,12 @@
 from datetime import datetime
 from typing import Any
 
+import orjson
 from sqlalchemy import RowMapping
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from wayfill.errors import InvalidParameterError, NotFoundError
 from wayfill.fuel import queries
-from wayfill.fuel.enums import FuelType
 from wayfill.fuel.filters import MAX_FRESH_AGE, build_filter_parameters
 from wayfill.fuel.schemas import (
     FuelListQuery,
@@ -20,8 +20,6 @@ from wayfill.fuel.schemas import (
 from wayfill.opening_hours.service import get_open_status, get_weekly_hours
 from wayfill.pagination import decode_cursor, encode_cursor
 from wayfill.schemas import ApiModel, ShortText
-
-_FUEL_ORDER = {fuel_type: index for index, fuel_type in enumerate(FuelType)}
 
 
 class DistanceSortKey(ApiModel):
@@ -36,7 +34,7 @@ class PriceSortKey(DistanceSortKey):
 async def find_nearby_stations(
     connection: AsyncConnection, query: FuelListQuery, now: datetime
 ) -> dict[str, Any]:
-    """Return a `FuelStationPage` as JSON-ready data, which costs far less than its models."""
+    """Return a `FuelStationPage` as data for orjson, which costs far less than its models."""
     if query.sort is FuelSort.PRICE and query.fuel_type is None:
         raise InvalidParameterError("fuelType", "required when sort is price")
     sort_key_class = PriceSortKey if query.sort is FuelSort.PRICE else DistanceSortKey
@@ -58,11 +56,7 @@ async def find_nearby_stations(
     page_rows = rows[: query.limit]
     has_more = len(rows) > query.limit
     return {
-        "items": [
-            describe_station(row, now)
-            | {"distanceM": round(row["distance_m"]), "isCheapest": bool(row["is_cheapest"])}
-            for row in page_rows
-        ],
+        "items": [_describe_list_item(row, now) for row in page_rows],
         "nextCursor": encode_cursor(sort_key_class(**page_rows[-1])) if has_more else None,
         "totalCount": rows[0]["total_count"] if rows else 0,
     }
@@ -96,6 +90,19 @@ def _get_area_parameters(query: FuelListQuery | FuelOperatorQuery) -> dict[str, 
 
 
 def describe_station(row: RowMapping, now: datetime) -> dict[str, Any]:
+    """Return the fields of the `FuelStation` schema for a row of `STATION_COLUMNS`."""
+    return _describe_site(row, now) | {"prices": orjson.loads(row["prices_json"])}
+
+
+def _describe_list_item(row: RowMapping, now: datetime) -> dict[str, Any]:
+    item = _describe_site(row, now)
+    item["prices"] = orjson.Fragment(row["prices_json"])
+    item["distanceM"] = round(row["distance_m"])
+    item["isCheapest"] = bool(row["is_cheapest"])
+    return item
+
+
+def _describe_site(row: RowMapping, now: datetime) -> dict[str, Any]:
     locality = " ".join(filter(None, (row["postcode"], row["city"])))
     open_status = get_open_status(row["opening_hours"], row["time_zone"], now)
     return {
@@ -109,5 +116,4 @@ def describe_station(row: RowMapping, now: datetime) -> dict[str, Any]:
         "benefitProgramme": row["benefit_programme"],
         "openingHours": row["opening_hours"],
         "openStatus": {"state": open_status.state, "nextChangeAt": open_status.next_change_at},
-        "prices": sorted(row["prices"] or [], key=lambda price: _FUEL_ORDER[price["fuelType"]]),
     }
