@@ -1,9 +1,14 @@
 """Conditions on geography columns whose row counts the query planner estimates well."""
 
+from math import atan, sqrt, tan
 from typing import Any
 
 from sqlalchemy import ColumnElement, func
 from sqlalchemy.orm import QueryableAttribute
+
+from wayfill.geometry import EARTH_RADIUS_M, project_position
+
+_RING_BEARINGS = (45, 135, 225, 315, 45)
 
 
 def build_geography_point(lat: float, lng: float) -> ColumnElement[Any]:
@@ -11,13 +16,16 @@ def build_geography_point(lat: float, lng: float) -> ColumnElement[Any]:
 
 
 def build_box_condition(
-    location: ColumnElement[Any] | QueryableAttribute[Any],
-    centre: ColumnElement[Any],
-    radius_m: float,
+    location: ColumnElement[Any] | QueryableAttribute[Any], lat: float, lng: float, radius_m: float
 ) -> ColumnElement[bool]:
-    """Select a superset of the locations within `radius_m` of `centre` through the GiST index.
+    """Select a superset of the locations within `radius_m` of a position through the GiST index.
 
-    This is the index condition of ST_DWithin. The planner estimates ST_DWithin itself without its
-    radius, and then sorts every row of a dense area instead of stopping at the LIMIT.
+    The planner estimates ST_DWithin without its radius, and then sorts every row of a dense area
+    instead of stopping at the LIMIT. It estimates the bounding box of a constant polygon well.
     """
-    return location.bool_op("&&")(func._ST_Expand(centre, float(radius_m)))
+    # The square's great-circle edges touch the circle; the added metre covers rounding.
+    radius_rad = (radius_m + 1) / EARTH_RADIUS_M
+    corner_distance_m = atan(sqrt(2) * tan(radius_rad)) * EARTH_RADIUS_M
+    corners = (project_position(lat, lng, corner_distance_m, bearing) for bearing in _RING_BEARINGS)
+    ring = ", ".join(f"{corner_lng} {corner_lat}" for corner_lat, corner_lng in corners)
+    return location.bool_op("&&")(func.ST_GeogFromText(f"POLYGON(({ring}))"))

@@ -5,7 +5,7 @@ import math
 from sqlalchemy import ColumnElement, FromClause, and_
 
 from wayfill.schemas import BoundingBox
-from wayfill.spatial_index import build_box_condition, build_geography_point
+from wayfill.spatial_index import build_box_condition
 
 METRES_PER_DEGREE = 111_320
 MAX_INDEXED_RADIUS_M = 3_000_000
@@ -22,5 +22,5 @@ def build_area_condition(table: FromClause, area: BoundingBox) -> ColumnElement[
     radius_m = math.hypot(half_width, (area.north - area.south) / 2) * METRES_PER_DEGREE
     if radius_m > MAX_INDEXED_RADIUS_M:
         return is_inside
-    centre = build_geography_point((area.south + area.north) / 2, (area.west + area.east) / 2)
-    return and_(build_box_condition(table.c.location, centre, radius_m + 1), is_inside)
+    centre = (area.south + area.north) / 2, (area.west + area.east) / 2
+    return and_(build_box_condition(table.c.location, *centre, radius_m), is_inside)

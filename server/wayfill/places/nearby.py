@@ -22,9 +22,10 @@ class CountedPage[ItemT](Page[ItemT]):
     is_total_count_capped: bool
 
 
-class DistanceSortKey(ApiModel):
+class NearestCursor(ApiModel):
     distance_m: float
     id: ShortText
+    match_count: int = Field(ge=0)
 
 
 @dataclass(frozen=True)
@@ -59,33 +60,30 @@ async def fetch_nearest_rows(
     query: NearbyQuery,
 ) -> NearestRows:
     """Run `statement`, which selects `id` from `table`, for the page that `query` describes."""
-    origin = build_geography_point(query.lat, query.lng)
     radius_m = query.radius_km * 1000
-    distance_m = measure_distance(table, origin)
-    conditions = [
-        build_box_condition(table.c.location, origin, radius_m),
+    distance_m = measure_distance(table, build_geography_point(query.lat, query.lng))
+    statement = statement.add_columns(distance_m.label("distance_m")).where(
+        build_box_condition(table.c.location, query.lat, query.lng, radius_m),
         distance_m <= radius_m,
         *filter_conditions,
-    ]
-    statement = statement.add_columns(distance_m.label("distance_m")).where(*conditions)
-    if query.cursor is not None:
-        last = decode_cursor(query.cursor, DistanceSortKey)
-        # Code point order, as in the sort below.
-        sort_key = tuple_(distance_m, table.c.id.collate("C"))
-        statement = statement.where(sort_key > (last.distance_m, last.id))
-    # The index returns rows by distance only, so equal distances are ordered here.
-    result = await connection.execute(
-        statement.order_by(distance_m).fetch(query.limit + 1, with_ties=True)
     )
-    rows = sorted(result, key=lambda row: (row.distance_m, row.id))
-    page_rows = rows[: query.limit]
+    cursor = None if query.cursor is None else decode_cursor(query.cursor, NearestCursor)
+    if cursor is not None:
+        statement = statement.where(tuple_(distance_m, table.c.id) > (cursor.distance_m, cursor.id))
+    # The first page's scan also counts the matches. The cursor carries that count to later pages.
+    scan_limit = query.limit if cursor else max(query.limit, MAX_TOTAL_COUNT)
+    # The index returns rows by distance only, so the outer query orders equal distances.
+    nearest = statement.order_by(distance_m).fetch(scan_limit + 1, with_ties=True).subquery()
+    result = await connection.execute(
+        select(nearest, func.count().over().label("scanned_count"))
+        .order_by(nearest.c.distance_m, nearest.c.id)
+        .limit(query.limit)
+    )
+    rows = list(result)
 
-    next_cursor = None
-    if len(rows) > query.limit:
-        last_row = page_rows[-1]
-        next_cursor = encode_cursor(DistanceSortKey(distance_m=last_row.distance_m, id=last_row.id))
-    if next_cursor is None and query.cursor is None:
-        return NearestRows(page_rows, None, len(rows))
-    matches = select(table.c.id).where(*conditions).limit(MAX_TOTAL_COUNT + 1).subquery()
-    match_count = (await connection.execute(select(func.count()).select_from(matches))).scalar_one()
-    return NearestRows(page_rows, next_cursor, match_count)
+    scanned_count = rows[0].scanned_count if rows else 0
+    match_count = cursor.match_count if cursor else min(scanned_count, MAX_TOTAL_COUNT + 1)
+    if scanned_count <= query.limit:
+        return NearestRows(rows, None, match_count)
+    last = NearestCursor(distance_m=rows[-1].distance_m, id=rows[-1].id, match_count=match_count)
+    return NearestRows(rows, encode_cursor(last), match_count)
