@@ -24,13 +24,17 @@ def create_signature_table(name: str, *columns: sa.Column[Any]) -> None:
 def upgrade() -> None:
     op.create_table(
         "pin_grid_cells",
-        sa.Column("signature_id", sa.BigInteger, primary_key=True),
-        sa.Column("level", sa.SmallInteger, primary_key=True),
-        sa.Column("x", sa.Integer, primary_key=True),
-        sa.Column("y", sa.Integer, primary_key=True),
+        sa.Column("signature_id", sa.BigInteger),
+        sa.Column("level", sa.SmallInteger),
+        sa.Column("x", sa.Integer),
+        sa.Column("y", sa.Integer),
         sa.Column("place_count", sa.Integer, nullable=False),
         sa.Column("lat_sum", sa.BigInteger, nullable=False),
         sa.Column("lng_sum", sa.BigInteger, nullable=False),
+        sa.PrimaryKeyConstraint(
+            *("signature_id", "level", "x", "y"),
+            postgresql_include=["place_count", "lat_sum", "lng_sum"],
+        ),
     )
     op.create_table(
         "pin_grid_members",

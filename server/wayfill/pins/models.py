@@ -1,6 +1,6 @@
 """Precomputed cluster counts. `wayfill.pins.grid` explains them."""
 
-from sqlalchemy import BigInteger, Index, SmallInteger, Text
+from sqlalchemy import BigInteger, Index, PrimaryKeyConstraint, SmallInteger, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -11,11 +11,18 @@ class GridCell(Base):
     """The places of one signature in one cell."""
 
     __tablename__ = "pin_grid_cells"
+    __table_args__ = (
+        # A query sums thousands of cells, which the included columns let it read from the index.
+        PrimaryKeyConstraint(
+            *("signature_id", "level", "x", "y"),
+            postgresql_include=["place_count", "lat_sum", "lng_sum"],
+        ),
+    )
 
-    signature_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
-    level: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
-    x: Mapped[int] = mapped_column(primary_key=True)
-    y: Mapped[int] = mapped_column(primary_key=True)
+    signature_id: Mapped[int] = mapped_column(BigInteger)
+    level: Mapped[int] = mapped_column(SmallInteger)
+    x: Mapped[int]
+    y: Mapped[int]
     place_count: Mapped[int]
     lat_sum: Mapped[int] = mapped_column(BigInteger)
     """In microdegrees, like `lng_sum`, so that adding and removing places is exact."""
