@@ -9,7 +9,9 @@ import { createDriveSimulator, createSimulatedTracking } from './driveSimulator'
 import { getVisibleMap, PreviewMap } from './PreviewMap';
 import { previewOptions, readPreviewOption } from './previewOptions';
 import { previewSpeech, spokenTexts } from './previewSpeech';
+import { createSimulatedCar } from './simulatedCar';
 import { createSimulatedLocation } from './simulatedLocation';
+import { createSimulatedSpeechRecognition } from './simulatedSpeechRecognition';
 
 const location = createSimulatedLocation(previewOptions.position, previewOptions.permission);
 const driveSimulator = createDriveSimulator(location);
@@ -18,6 +20,10 @@ const driveSimulator = createDriveSimulator(location);
 const speedFactor = Number(readPreviewOption('drive'));
 if (speedFactor > 0) driveSimulator.startDrive({ speedFactor });
 
+const car = createSimulatedCar();
+if (readPreviewOption('car') === '1') car.connect();
+const speechRecognition = createSimulatedSpeechRecognition(readPreviewOption('voice') !== '0');
+
 /** Available as `window.wayfill` in the browser console and in end-to-end tests. */
 const previewControls = {
   setPosition: location.setPosition,
@@ -25,6 +31,8 @@ const previewControls = {
   getMap: getVisibleMap,
   ...driveSimulator,
   spokenTexts,
+  car,
+  speechRecognition,
 };
 Object.assign(window, { wayfill: previewControls });
 
@@ -33,9 +41,11 @@ registerApp({
   ...previewAccountServices,
   MapView: PreviewMap,
   openSocket: (url) => new WebSocket(url),
+  carConnection: car,
   location,
   routing: httpRouting,
   keepAwake: { activate: async () => {}, deactivate: async () => {} },
   speech: previewSpeech,
+  speechRecognition,
   tracking: createSimulatedTracking(location),
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountCard } from '@/components/account/AccountCard';
+import { CarModeRow } from '@/components/car/CarModeButton';
 import { MemberCardRow } from '@/components/memberCard/MemberCardRow';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { ListRow, Screen, Section, Text } from '@/components/ui';
@@ -18,6 +19,7 @@ export default function MoreScreen(): ReactNode {
       <AccountCard />
       <Section>
         {memberCard && <MemberCardRow card={memberCard} />}
+        <CarModeRow />
         <ListRow
           icon={Settings}
           title={t('title')}

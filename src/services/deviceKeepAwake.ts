@@ -2,9 +2,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { KeepAwakeService } from './keepAwake';
 
-const TAG = 'navigation';
+const DEFAULT_TAG = 'navigation';
 
 export const deviceKeepAwake: KeepAwakeService = {
-  activate: () => activateKeepAwakeAsync(TAG),
-  deactivate: () => deactivateKeepAwake(TAG),
+  activate: (tag = DEFAULT_TAG) => activateKeepAwakeAsync(tag),
+  deactivate: (tag = DEFAULT_TAG) => deactivateKeepAwake(tag),
 };

@@ -22,7 +22,7 @@ async function activateAudioSession(): Promise<void> {
 }
 
 /** Other apps' audio stays ducked for as long as the session is active. */
-async function releaseAudioSession(): Promise<void> {
+export async function releaseAudioSession(): Promise<void> {
   if (pendingUtterances.size === 0) await setIsAudioActiveAsync(false);
 }
 

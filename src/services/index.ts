@@ -3,12 +3,14 @@ import { createContext, use, type ComponentType } from 'react';
 import type { LiveSocket } from '@/api/liveConnection';
 
 import type { BrightnessService } from './brightness';
+import type { CarConnectionService } from './carConnection';
 import type { FileSharingService } from './fileSharing';
 import type { KeepAwakeService } from './keepAwake';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
 import type { RoutingService } from './routing';
 import type { SpeechService } from './speech';
+import type { SpeechRecognitionService } from './speechRecognition';
 import type { TrackingService } from './tracking';
 import type { TokenStorage } from './tokenStorage';
 
@@ -16,6 +18,7 @@ import type { TokenStorage } from './tokenStorage';
 export interface Services {
   MapView: ComponentType<MapViewProps>;
   brightness: BrightnessService;
+  carConnection: CarConnectionService;
   fileSharing: FileSharingService;
   location: LocationService;
   tokenStorage: TokenStorage;
@@ -23,6 +26,7 @@ export interface Services {
   routing: RoutingService;
   keepAwake: KeepAwakeService;
   speech: SpeechService;
+  speechRecognition: SpeechRecognitionService;
   tracking: TrackingService;
 }
 

@@ -1,5 +1,5 @@
 export interface KeepAwakeService {
-  /** Keeps the display on while the app is in the foreground. */
-  activate(): Promise<void>;
-  deactivate(): Promise<void>;
+  /** Keeps the display on while the app is in the foreground and any `tag` is active. */
+  activate(tag?: string): Promise<void>;
+  deactivate(tag?: string): Promise<void>;
 }

@@ -36,6 +36,14 @@ export const NO_SESSION: NavigationState = {
 /** Written by NavigationController. Read it with a selector: `guidance` changes every second. */
 export const useNavigationStore = create<NavigationState>()(() => NO_SESSION);
 
+export function selectHasSession({ startup, guidance }: NavigationState): boolean {
+  return startup !== null || guidance !== null;
+}
+
+export function useHasSession(): boolean {
+  return useNavigationStore(selectHasSession);
+}
+
 export function dismissRouteNotices(): void {
   useNavigationStore.setState({ notices: [] });
 }

@@ -1,7 +1,9 @@
 import type { Services } from '@/services';
 import type { LocationPermission } from '@/services/location';
 
+import { createSimulatedCar } from '../../dev/simulatedCar';
 import { createSimulatedLocation } from '../../dev/simulatedLocation';
+import { createSimulatedSpeechRecognition } from '../../dev/simulatedSpeechRecognition';
 import { createFakeAccountServices } from './fakeAccountServices';
 import { createFakeGuidanceServices } from './fakeGuidanceServices';
 import { FakeMapView } from './FakeMapView';
@@ -15,6 +17,8 @@ export function createFakeServices(permission: LocationPermission = 'granted') {
     ...createFakeAccountServices(),
     MapView: FakeMapView,
     openSocket: jest.fn(() => new FakeSocket()),
+    carConnection: createSimulatedCar(),
+    speechRecognition: createSimulatedSpeechRecognition(),
     location: createSimulatedLocation(TEST_POSITION, permission),
     routing: createFakeRouting(),
     ...createFakeGuidanceServices(),

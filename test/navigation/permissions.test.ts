@@ -27,6 +27,7 @@ test('the Android manifest requests only the permissions that the app uses', () 
     'INTERNET',
     // expo-task-manager delivers locations through persisted jobs, which require it.
     'RECEIVE_BOOT_COMPLETED',
+    'RECORD_AUDIO',
     'VIBRATE',
   ]);
 });
@@ -40,6 +41,8 @@ test('the iOS plist explains only the permissions that the app uses', () => {
     // The development client adds this key, and a build phase that removes it from releases.
     'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMicrophoneUsageDescription',
+    'NSSpeechRecognitionUsageDescription',
   ]);
 });
 

@@ -3,6 +3,7 @@ import { useNetworkState } from 'expo-network';
 import { useEffect } from 'react';
 
 import { useAccountSync } from '@/account/useAccountSync';
+import { useCarConnection } from '@/car/useCarConnection';
 import { showToast } from '@/components/ui';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -21,6 +22,7 @@ function useRefetchTriggers(): void {
 /** Hosts the hooks that run for as long as the app does. */
 export function AppEffects(): null {
   useAccountSync();
+  useCarConnection();
   useLocationTracking();
   useLiveUpdates();
   useRefetchTriggers();

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CarModeButton } from '@/components/car/CarModeButton';
 import { ConfirmSheet } from '@/components/ui';
 import type { GuidanceState } from '@/guidance/state';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -56,7 +57,9 @@ export function GuidanceView({ guidance, startsWithOverview }: GuidanceViewProps
               cameraMode={cameraMode}
               onCameraModeChange={setCameraMode}
               onShowStations={() => setOpenSheet('stations')}
-            />
+            >
+              <CarModeButton size={52} />
+            </MapControls>
           </>
         )}
       </NavigationLayout>

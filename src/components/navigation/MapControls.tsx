@@ -24,7 +24,9 @@ interface MapControlsProps {
   guidance: GuidanceState;
   cameraMode: CameraMode;
   onCameraModeChange: (mode: CameraMode) => void;
-  onShowStations: () => void;
+  onShowStations?: () => void;
+  /** Further buttons, shown above the others. */
+  children?: ReactNode;
 }
 
 export function MapControls({
@@ -32,6 +34,7 @@ export function MapControls({
   cameraMode,
   onCameraModeChange,
   onShowStations,
+  children,
 }: MapControlsProps): ReactNode {
   const { t } = useTranslation('navigation');
   const controller = useNavigationController();
@@ -48,7 +51,8 @@ export function MapControls({
         {isDriving && <SpeedDisplay guidance={guidance} />}
       </View>
       <View className="gap-2.5" pointerEvents="box-none">
-        {isDriving && (
+        {children}
+        {isDriving && onShowStations && (
           <IconButton
             icon={isElectric ? Zap : Fuel}
             label={t(isElectric ? 'stations.chargersTitle' : 'stations.fuelTitle')}

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
 import { goBack } from '@/components/ui';
-import { useNavigationStore } from '@/store/navigationStore';
+import { useHasSession, useNavigationStore } from '@/store/navigationStore';
 
 import { GuidanceView } from './GuidanceView';
 import { StartupView } from './StartupView';
@@ -15,7 +15,7 @@ export function NavigationScreen({
 }): ReactNode {
   const startup = useNavigationStore((state) => state.startup);
   const guidance = useNavigationStore((state) => state.guidance);
-  const hasSession = startup !== null || guidance !== null;
+  const hasSession = useHasSession();
 
   useFocusEffect(
     useCallback(() => {

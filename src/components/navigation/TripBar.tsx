@@ -60,9 +60,11 @@ function NextStopRow({ guidance }: { guidance: GuidanceState }): ReactNode {
 /** Arrival time, remaining time and distance, the next stop, and the button that ends the trip. */
 export function TripBar({
   guidance,
+  showsNextStop = true,
   onEnd,
 }: {
   guidance: GuidanceState;
+  showsNextStop?: boolean;
   onEnd: () => void;
 }): ReactNode {
   const { t } = useTranslation('navigation');
@@ -74,7 +76,7 @@ export function TripBar({
 
   return (
     <PanelFrame>
-      {guidance.remainingStops.length > 1 && <NextStopRow guidance={guidance} />}
+      {showsNextStop && guidance.remainingStops.length > 1 && <NextStopRow guidance={guidance} />}
       <View className="flex-row items-center gap-3 py-3 pl-5 pr-3">
         <View
           accessible

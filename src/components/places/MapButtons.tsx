@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { CarModeButton } from '@/components/car/CarModeButton';
 import { openPlanner } from '@/components/routing/openRoute';
 import { IconButton } from '@/components/ui';
 import { useRequestLocation } from '@/hooks/useLocation';
@@ -20,7 +21,7 @@ interface MapButtonsProps {
   moveCamera: (camera: MapCamera) => void;
 }
 
-/** Map Home's filter, locate and route buttons: a column, or a row in landscape. */
+/** Map Home's car mode, filter, locate and route buttons: a column, or a row in landscape. */
 export function MapButtons({ category, viewport, moveCamera }: MapButtonsProps): ReactNode {
   const { t } = useTranslation(['map', 'search']);
   const { width, height } = useWindowDimensions();
@@ -39,6 +40,7 @@ export function MapButtons({ category, viewport, moveCamera }: MapButtonsProps):
       pointerEvents="box-none"
       className={`items-center gap-2.5 pb-2.5 ${width > height ? 'absolute bottom-0 right-3.5 flex-row' : 'self-end'}`}
     >
+      <CarModeButton />
       {viewport && (
         <FilterButton
           key={category.layer}

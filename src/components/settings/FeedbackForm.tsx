@@ -45,13 +45,11 @@ function UnsentFeedback(): ReactNode {
 }
 
 interface FeedbackFormProps {
-  /** `large` suits car mode. */
-  buttonSize?: 'medium' | 'large';
   onSubmitted?: () => void;
 }
 
 /** The draft and the submitted feedback survive a restart; sending waits for a connection. */
-export function FeedbackForm({ buttonSize, onSubmitted }: FeedbackFormProps): ReactNode {
+export function FeedbackForm({ onSubmitted }: FeedbackFormProps): ReactNode {
   const { t } = useTranslation('settings');
   const { formatNumber } = useFormatters();
   const draft = useFeedbackStore((state) => state.draft);
@@ -80,7 +78,6 @@ export function FeedbackForm({ buttonSize, onSubmitted }: FeedbackFormProps): Re
       />
       <Button
         label={t('feedback.send')}
-        size={buttonSize}
         disabled={length === 0 || isTooLong}
         onPress={submit}
       />

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 
 import { useTheme, type ColorName } from '@/theme';
 
 import { Icon } from './Icon';
+import { LargeTargetsContext } from './LargeTargets';
 import { Text } from './Text';
 
 const variants = {
@@ -18,7 +19,7 @@ const variants = {
 const sizes = {
   small: { box: 'min-h-11 px-3', text: 'footnote', iconSize: 18 },
   medium: { box: 'min-h-[50px] px-4', text: 'headline', iconSize: 20 },
-  large: { box: 'min-h-[72px] px-6', text: 'title3', iconSize: 28 },
+  large: { box: 'min-h-[72px] min-w-[72px] px-6', text: 'title3', iconSize: 28 },
 } as const;
 
 interface ButtonProps extends Omit<PressableProps, 'children' | 'style'> {
@@ -42,7 +43,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { background, color } = variants[variant];
-  const { box, text, iconSize } = sizes[size];
+  const { box, text, iconSize } = sizes[use(LargeTargetsContext) ? 'large' : size];
   return (
     <Pressable
       role="button"

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme';
 
 import { Button } from './Button';
 import { IconTile } from './Icon';
+import { LargeTargetsContext } from './LargeTargets';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -17,15 +18,16 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, color, title, message, action }: EmptyStateProps): ReactNode {
+  const isLarge = use(LargeTargetsContext);
   return (
-    <View className="grow items-center justify-center gap-4 px-6 py-8">
+    <View className={`grow items-center justify-center gap-4 px-6 ${isLarge ? '' : 'py-8'}`}>
       <IconTile icon={icon} color={color} size={64} />
-      <View className="max-w-sm gap-1.5">
-        <Text role="heading" variant="title3" className="text-center">
+      <View className={`gap-1.5 ${isLarge ? 'max-w-2xl' : 'max-w-sm'}`}>
+        <Text role="heading" variant={isLarge ? 'title1' : 'title3'} className="text-center">
           {title}
         </Text>
         {message ? (
-          <Text variant="footnote" color="secondary" className="text-center">
+          <Text variant={isLarge ? 'body' : 'footnote'} color="secondary" className="text-center">
             {message}
           </Text>
         ) : null}

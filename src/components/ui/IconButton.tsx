@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
 import { floatingShadow, type ColorName } from '@/theme';
 
 import { Icon } from './Icon';
+import { LARGE_TARGET_SIZE, LargeTargetsContext } from './LargeTargets';
 import { Text } from './Text';
 
 const backgrounds = {
@@ -31,12 +32,13 @@ export function IconButton({
   label,
   variant = 'plain',
   color = variant === 'primary' ? 'onTint' : 'text',
-  size = 44,
+  size: defaultSize = 44,
   filled,
   badgeCount = 0,
   className = '',
   ...props
 }: IconButtonProps): ReactNode {
+  const size = use(LargeTargetsContext) ? LARGE_TARGET_SIZE : defaultSize;
   const hasShadow = variant === 'floating' || variant === 'primary';
   return (
     <Pressable

@@ -8,6 +8,7 @@ export * from './ErrorState';
 export * from './Icon';
 export * from './IconButton';
 export * from './Insight';
+export * from './LargeTargets';
 export * from './ListRow';
 export * from './Notice';
 export * from './OfflineBadge';

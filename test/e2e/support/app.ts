@@ -2,7 +2,9 @@ import { expect, test, type Page, type Request } from '@playwright/test';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import path from 'node:path';
 
+import type { SimulatedCar } from '../../../dev/simulatedCar';
 import type { SimulatedLocation } from '../../../dev/simulatedLocation';
+import type { SimulatedSpeechRecognition } from '../../../dev/simulatedSpeechRecognition';
 import { ROOT_DIRECTORY } from '../../../scripts/prerequisites';
 import type { LocationPermission } from '../../../src/services/location';
 import type { LatLng } from '../../../src/utils/geo';
@@ -13,6 +15,8 @@ declare global {
   /** The controls that dev/startPreview.ts exposes in the page. */
   var wayfill: Pick<SimulatedLocation, 'setPosition' | 'setPermission'> & {
     getMap(): MapLibreMap | undefined;
+    car: SimulatedCar;
+    speechRecognition: SimulatedSpeechRecognition;
   };
 }
 

@@ -1,5 +1,6 @@
 export { default as account } from './account.json';
 export { default as camping } from './camping.json';
+export { default as car } from './car.json';
 export { default as chargers } from './chargers.json';
 export { default as clubSites } from './clubSites.json';
 export { default as common } from './common.json';

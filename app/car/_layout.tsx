@@ -1,0 +1,1 @@
+export { CarLayout as default } from '@/components/car/CarLayout';

@@ -1,0 +1,1 @@
+export { CarChargers as default } from '@/components/car/CarChargers';

@@ -1,0 +1,1 @@
+export { CarFavourites as default } from '@/components/car/CarDestinations';

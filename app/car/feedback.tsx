@@ -1,0 +1,1 @@
+export { CarFeedback as default } from '@/components/car/CarFeedback';

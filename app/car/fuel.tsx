@@ -1,0 +1,1 @@
+export { CarFuel as default } from '@/components/car/CarFuel';

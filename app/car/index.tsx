@@ -1,0 +1,1 @@
+export { CarHome as default } from '@/components/car/CarHome';

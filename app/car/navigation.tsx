@@ -1,0 +1,1 @@
+export { CarNavigation as default } from '@/components/car/CarNavigation';

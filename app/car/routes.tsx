@@ -1,0 +1,1 @@
+export { CarRecentRoutes as default } from '@/components/car/CarDestinations';
