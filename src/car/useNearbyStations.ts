@@ -1,12 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
+import type { Schemas } from '@/api/client';
 import type { FuelFilters } from '@/api/fuel';
 import { usePlaceList, type PlaceItem, type PlaceList } from '@/api/places';
 import type { PlaceCategory } from '@/components/places/types';
 import { useRadiusKm } from '@/components/places/useRadius';
 import { useWatchedArea } from '@/hooks/useLiveUpdates';
 import { useCoarsePosition } from '@/hooks/useLocation';
+import { useCarFuelSortStore } from '@/store/carStore';
 import { fuelFilterStore } from '@/store/fuelFilterStore';
 import { useNavigationStore } from '@/store/navigationStore';
 import { selectDefaultVehicle, useVehiclesStore } from '@/store/vehiclesStore';
@@ -20,16 +22,17 @@ export function useListCenter(): LatLng | null {
 }
 
 /** The fuel of the navigated vehicle, else of the default vehicle, else of the settings. */
-export function useCarFuelFilters(): FuelFilters {
-  const { sort, fuelType: defaultFuelType } = fuelFilterStore.useFilters();
+export function useCarFuelFilters(): FuelFilters & { sort: Schemas['FuelSort'] } {
+  const { fillUp, fuelType: defaultFuelType } = fuelFilterStore.useFilters();
+  const sort = useCarFuelSortStore((state) => state.sort);
   const sessionProfile = useNavigationStore((state) => state.preferences?.profile);
   const defaultProfile = useVehiclesStore(selectDefaultVehicle)?.profile;
   const vehicleFuelType = (sessionProfile ?? defaultProfile)?.fuelType;
   const fuelType =
     vehicleFuelType && vehicleFuelType !== 'ELECTRIC' ? vehicleFuelType : defaultFuelType;
   return useMemo(
-    () => ({ fuelType, sort, operators: [], benefitOnly: false, openNow: false }),
-    [fuelType, sort],
+    () => ({ fuelType, sort, fillUp, operators: [], benefitOnly: false, openNow: false }),
+    [fuelType, sort, fillUp],
   );
 }
 

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import type { Schemas } from '@/api/client';
 import { applySpeedReading, UNKNOWN_MOTION } from '@/car/vehicleMotion';
 import { isGuiding } from '@/guidance/state';
 
@@ -13,6 +14,16 @@ export const useCarStore = create(() => ({ isConnected: false, motion: UNKNOWN_M
 export const useFeedbackRequestStore = createPersistedStore<{
   status: 'awaitingDrive' | 'due' | 'closed';
 }>({ name: 'carFeedbackRequest', version: 1, initialState: { status: 'awaitingDrive' } });
+
+export const useCarFuelSortStore = createPersistedStore<{ sort: Schemas['FuelSort'] }>({
+  name: 'carFuelSort',
+  version: 1,
+  initialState: { sort: 'price' },
+});
+
+export function setCarFuelSort(sort: Schemas['FuelSort']): void {
+  useCarFuelSortStore.setState({ sort });
+}
 
 export function setCarConnected(isConnected: boolean): void {
   useCarStore.setState({ isConnected, motion: UNKNOWN_MOTION });

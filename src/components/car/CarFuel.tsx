@@ -9,7 +9,7 @@ import { fuelCategory } from '@/components/fuel/fuelCategory';
 import { PriceAge, PriceText } from '@/components/fuel/PriceText';
 import { OpenStatusText } from '@/components/places/OpenStatusText';
 import { Button, IconButton } from '@/components/ui';
-import { fuelFilterStore } from '@/store/fuelFilterStore';
+import { setCarFuelSort } from '@/store/carStore';
 
 import { CarHeader, CarScreen } from './CarScreen';
 import { CarText } from './CarText';
@@ -43,7 +43,7 @@ export function CarFuel(): ReactNode {
   const sortButtonProps = {
     icon: ArrowDownUp,
     label: t(`fuel.sortBy.${otherSort}`),
-    onPress: () => fuelFilterStore.setFilters({ sort: otherSort }),
+    onPress: () => setCarFuelSort(otherSort),
   };
   const subtitleParts = [
     t(`fuel:types.${filters.fuelType}`),

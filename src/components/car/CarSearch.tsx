@@ -90,7 +90,12 @@ export function CarSearch({ startsWithVoice, addressToSave }: CarSearchProps): R
         onChangeText={changeInput}
       />
       {isVoiceAvailable && voiceState !== 'listening' && (
-        <IconButton icon={Mic} label={t('voice.start')} variant="primary" onPress={startListening} />
+        <IconButton
+          icon={Mic}
+          label={t('voice.start')}
+          variant="primary"
+          onPress={startListening}
+        />
       )}
     </View>
   );

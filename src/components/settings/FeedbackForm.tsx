@@ -76,11 +76,7 @@ export function FeedbackForm({ onSubmitted }: FeedbackFormProps): ReactNode {
           isTooLong ? t('feedback.tooLong', { count: length - MAX_FEEDBACK_LENGTH }) : undefined
         }
       />
-      <Button
-        label={t('feedback.send')}
-        disabled={length === 0 || isTooLong}
-        onPress={submit}
-      />
+      <Button label={t('feedback.send')} disabled={length === 0 || isTooLong} onPress={submit} />
       <UnsentFeedback />
     </View>
   );
