@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { NO_AVOID_OPTIONS } from '@/components/routing/routeRequest';
 import type { Stop } from '@/guidance/route';
 import { isGuiding } from '@/guidance/state';
 import { canAddStop } from '@/guidance/stops';
 import { useNavigationController } from '@/navigation/useNavigationController';
 import type { RouteRequest } from '@/services/routing';
 import { useNavigationStore, type RoutePreferences } from '@/store/navigationStore';
+import { getAvoidOptions } from '@/store/routeDraftStore';
 import { getDefaultProfile } from '@/store/vehiclesStore';
 
 export function openCarHome(): void {
@@ -42,7 +42,7 @@ export function useCarActions(): CarActions {
   }
 
   function navigateTo(destination: Stop): void {
-    startSession([destination], { profile: getDefaultProfile(), ...NO_AVOID_OPTIONS });
+    startSession([destination], { profile: getDefaultProfile(), ...getAvoidOptions() });
   }
 
   return {
