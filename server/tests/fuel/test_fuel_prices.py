@@ -43,6 +43,18 @@ def test_the_level_ignores_distant_prices_and_other_fuels(feed_importer, engine)
     assert read_levels(engine) == ["MID", "MID", "MID"]
 
 
+def test_equal_prices_on_both_sides_of_a_cell_border_have_equal_levels(feed_importer, engine):
+    import_rows(
+        feed_importer,
+        build_row("a", 1.7, lat=48.099),
+        build_row("b", 1.7, lat=48.101),
+        build_row("cheap-south", 1.5, lat=47.88),
+        build_row("dear-north", 1.9, lat=48.32),
+    )
+    first_level, second_level, *_ = read_levels(engine)
+    assert first_level == second_level
+
+
 def test_a_neighbour_from_another_source_changes_the_level(feed_importer, engine):
     import_rows(feed_importer, build_row("a", 1.9), source="first")
     import_rows(feed_importer, build_row("b", 1.5, north_m=15_000), source="second")
