@@ -1,5 +1,7 @@
+from sqlalchemy import func, select
+
 from tests.support.live import terminate_listeners, watch_area
-from wayfill.live.events import PlaceChange, publish_place_changes
+from wayfill.live.events import CHANNEL, PlaceChange, publish_place_changes
 
 
 def publish_change(connection, station_id):
@@ -24,6 +26,15 @@ def test_rolled_back_change_is_not_announced(client, engine):
         connection.commit()
 
         assert websocket.receive_json()["ids"] == ["committed"]
+
+
+def test_unknown_event_does_not_stop_the_listener(client, engine):
+    with watch_area(client) as websocket:
+        with engine.begin() as connection:
+            connection.execute(select(func.pg_notify(CHANNEL, '{"layer": "unknown"}')))
+            publish_change(connection, "a")
+
+        assert websocket.receive_json()["ids"] == ["a"]
 
 
 def test_changes_past_the_notify_payload_limit_all_arrive(client, engine):

@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import psycopg
+from pydantic import ValidationError
 
 from wayfill.database import CONNECT_TIMEOUT_S
 from wayfill.live.events import CHANNEL, EVENT_ADAPTER
@@ -51,6 +52,14 @@ class LiveHub:
                 subscription.request_refresh()
             self.is_listening = True
             async for notification in connection.notifies():
-                event = EVENT_ADAPTER.validate_json(notification.payload)
-                for subscription in self.subscriptions:
-                    subscription.add_event(event)
+                self._forward_event(notification.payload)
+
+    def _forward_event(self, payload: str) -> None:
+        try:
+            event = EVENT_ADAPTER.validate_json(payload)
+        except ValidationError:
+            # A worker of a newer release can announce a layer that this process does not know.
+            logger.warning("Ignored an invalid event on channel %s", CHANNEL)
+            return
+        for subscription in self.subscriptions:
+            subscription.add_event(event)
