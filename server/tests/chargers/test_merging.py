@@ -126,6 +126,14 @@ def test_withdrawn_station_disappears(client, feed_importer, withdrawn):
     assert list_station_ids(client) == ["ocpi:a"]
 
 
+def test_snapshot_whose_locations_all_lack_their_evses_is_refused(feed_importer):
+    locations = [build_location(str(number)) for number in range(11)]
+    feed_importer.import_locations(*locations)
+
+    with pytest.raises(FeedError, match="would delete 11 of the 11 chargers"):
+        feed_importer.import_locations(*(location | {"evses": None} for location in locations))
+
+
 def test_snapshot_that_lacks_most_stations_is_refused(client, feed_importer):
     feed_importer.import_locations(*map(build_location, "abc"))
 

@@ -66,6 +66,15 @@ def test_bad_location_is_counted_and_skipped(feed_importer, fields, reason):
     assert (report.imported_counts, report.rejected_counts) == ({"chargers": 1}, {reason: 1})
 
 
+def test_ocpi_power_in_kilowatts_gives_way_to_voltage_and_current(client, feed_importer):
+    connector = {"power_type": "DC", "max_voltage": 500, "max_amperage": 300}
+    evse = build_evse() | {"connectors": [connector | {"max_electric_power": 150}]}
+
+    feed_importer.import_locations(build_location("a", evse))
+
+    assert list_stations(client)[0]["maxPowerKw"] == 150
+
+
 @pytest.mark.parametrize(
     ("power_type", "voltage", "current", "expected_kw"),
     [

@@ -69,6 +69,7 @@ def test_the_brand_is_taken_from_a_spanish_sign():
         ("L-V: 7:00-14:00 y 16:00-00:00; S: 24H", "Mo-Fr 07:00-14:00,16:00-24:00, Sa 00:00-24:00"),
         ("S-L: 08:00-20:00", "Mo 08:00-20:00, Sa-Su 08:00-20:00"),
         ("L: 06:00-22:00", None),
+        ("L,X,V: 06:00-22:00", None),
         ("a convenir", None),
     ],
 )
@@ -90,6 +91,20 @@ def test_a_french_fuel_that_is_sold_out_has_no_price():
         '<rupture nom="E10" debut="2026-07-02 08:00:00" fin=""/>'
     )
     assert len(items) == 1
+
+
+@pytest.mark.parametrize(("closed_since", "is_rejected"), [("2009", False), ("2027", True)])
+def test_a_french_closure_ends_with_the_next_price(closed_since, is_rejected):
+    first_item, *_ = parse_french_station(
+        '<prix nom="E10" maj="2026-07-01T12:00:00" valeur="1.7"/>'
+        f'<fermeture type="T" debut="{closed_since}-01-01T00:00:00" fin=""/>'
+    )
+    assert isinstance(first_item, Rejection) == is_rejected
+
+
+def test_the_empty_elements_of_a_french_archive_are_ignored():
+    (station,) = parse_french_station("<ouverture/><services/><prix/><rupture/><fermeture/>")
+    assert station.id == "7"
 
 
 @pytest.mark.parametrize(

@@ -11,6 +11,8 @@ from wayfill.feeds.staging import StagingTable
 
 # A station takes its values from the source with the lowest number that has them.
 FORMAT_PRIORITIES = {"ocpi": 1, "bnetza": 2, "ocm": 3, "osm": 4}
+# A small source may withdraw all its chargers. More than these count towards mass deletion.
+MAX_TRUSTED_HIDDEN_COUNT = 10
 
 STAGED_CHARGERS = StagingTable("staged_chargers", ChargerRow, "chargers", unique_columns=("id",))
 
@@ -23,8 +25,7 @@ def merge_chargers(context: ImportContext) -> None:
         prefix_staged_ids(context, STAGED_CHARGERS)
     context.execute("CREATE TEMPORARY TABLE affected_stations (id text)")
     _refuse_older_capture(context)
-    _delete_missing_records(context)
-    _delete_hidden_records(context)
+    _delete_withdrawn_records(context)
     _upsert_records(context)
     assign_stations(context)
     compose_stations(context)
@@ -46,8 +47,8 @@ def _refuse_older_capture(context: ImportContext) -> None:
         )
 
 
-def _delete_missing_records(context: ImportContext) -> None:
-    """Delete the records that the snapshot lacks.
+def _delete_withdrawn_records(context: ImportContext) -> None:
+    """Delete the records that the snapshot lacks or hides.
 
     A named source is replaced as a whole. A format's default source collects unrelated files, so
     there only the scopes in the input are replaced.
@@ -70,25 +71,34 @@ def _delete_missing_records(context: ImportContext) -> None:
         """,
         is_named=is_named,
     ).rowcount
+    hidden_count = _delete_hidden_records(context)
+    if hidden_count > MAX_TRUSTED_HIDDEN_COUNT:
+        deleted_count += hidden_count
     refuse_mass_deletion(
         context, STAGED_CHARGERS.label, deleted_count=deleted_count, existing_count=existing_count
     )
 
 
-def _delete_hidden_records(context: ImportContext) -> None:
+def _delete_hidden_records(context: ImportContext) -> int:
+    """Reject the staged records that must not show; return the number of stored ones deleted."""
+    deleted_count = context.execute("""
+        WITH deleted AS (
+            DELETE FROM charger_records
+            WHERE id IN (SELECT id FROM staged_chargers WHERE hidden_reason IS NOT NULL)
+            RETURNING station_id
+        )
+        INSERT INTO affected_stations SELECT station_id FROM deleted
+    """).rowcount
     hidden_counts = context.execute("""
         WITH hidden AS (
-            DELETE FROM staged_chargers WHERE hidden_reason IS NOT NULL RETURNING id, hidden_reason
-        ), deleted AS (
-            DELETE FROM charger_records WHERE id IN (SELECT id FROM hidden) RETURNING station_id
-        ), noted AS (
-            INSERT INTO affected_stations SELECT station_id FROM deleted
+            DELETE FROM staged_chargers WHERE hidden_reason IS NOT NULL RETURNING hidden_reason
         )
         SELECT hidden_reason, count(*) AS record_count FROM hidden GROUP BY hidden_reason
     """)
     for row in hidden_counts.all():
         reason = f"charger is {row.hidden_reason}"
         context.report.reject_staged(STAGED_CHARGERS.label, reason, row.record_count)
+    return deleted_count
 
 
 def _upsert_records(context: ImportContext) -> None:

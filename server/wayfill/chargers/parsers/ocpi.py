@@ -54,6 +54,8 @@ PAYMENT_METHODS = {
 }
 PHASE_COUNTS = {"DC": 1, "AC_1_PHASE": 1, "AC_2_PHASE": 2, "AC_2_PHASE_SPLIT": 2, "AC_3_PHASE": 3}
 MAX_LINE_TO_NEUTRAL_VOLTAGE = 300
+# A smaller `max_electric_power` is a placeholder, or in kilowatts against the protocol.
+MIN_POWER_W = 1000
 WEEKDAY_INDEXES = {float(weekday): weekday - 1 for weekday in range(1, 8)}
 
 _URL_SAFE_ID = re.compile(r"[\w.*-]{1,80}", re.ASCII)
@@ -65,6 +67,10 @@ def parse_ocpi(streams: Iterator[BinaryIO]) -> Iterator[ParsedItem]:
         for number, location in enumerate(locations, start=1):
             locator = f"location {clean_text(str(location.get('id') or f'#{number}'))}"
             yield from parse_or_reject(_parse_location, location, locator)
+
+
+def count_locations(stream: BinaryIO) -> int:
+    return sum(1 for _ in read_json_objects(stream, _find_locations_prefix(stream)))
 
 
 def _find_locations_prefix(stream: BinaryIO) -> str:
@@ -167,8 +173,10 @@ def _parse_connector(connector: JsonObject) -> StoredConnector:
         (plug for prefix, plug in PLUG_TYPES_BY_PREFIX.items() if standard.startswith(prefix)),
         PlugType.OTHER,
     )
-    power_w = parse_optional_number(connector.get("max_electric_power"))
-    return build_connector(plug_type, (power_w or _compute_power_w(connector)) / 1000)
+    power_w = parse_optional_number(connector.get("max_electric_power")) or 0
+    if power_w < MIN_POWER_W:
+        power_w = _compute_power_w(connector)
+    return build_connector(plug_type, power_w / 1000)
 
 
 def _compute_power_w(connector: JsonObject) -> float:

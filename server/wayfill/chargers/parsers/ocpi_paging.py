@@ -4,20 +4,22 @@ from pathlib import Path
 
 import httpx
 
+from wayfill.chargers.parsers.ocpi import count_locations
 from wayfill.feeds.errors import FeedError
 from wayfill.feeds.readers.json import read_json_values
 
 
 def find_next_ocpi_page(response: httpx.Response, body_path: Path) -> str | None:
-    """Follow the `Link` header, else `X-Total-Count` and `X-Limit`, else the body's `next`."""
+    """Follow the `Link` header, else `X-Total-Count`, else the body's `next`."""
     if "next" in response.links:
         return response.links["next"]["url"]
 
     total_count = response.headers.get("X-Total-Count", "")
-    limit = response.headers.get("X-Limit", "")
     offset = response.url.params.get("offset", "0")
-    if total_count.isdecimal() and limit.isdecimal() and offset.isdecimal():
-        next_offset = int(offset) + int(limit)
+    if total_count.isdecimal() and offset.isdecimal():
+        # X-Limit is only an upper bound, so the page's own length gives the next offset.
+        with body_path.open("rb") as body:
+            next_offset = int(offset) + count_locations(body)
         if next_offset >= int(total_count):
             return None
         return str(response.url.copy_set_param("offset", next_offset))

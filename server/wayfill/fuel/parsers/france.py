@@ -32,7 +32,13 @@ def parse_french_feed(streams: Iterator[BinaryIO]) -> Iterator[ParsedItem]:
 
 def _parse_station(element: XmlElement) -> Iterator[ParsedItem]:
     station_id = parse_identifier(element.get("id"), "id")
-    if any(_is_ongoing(closure) for closure in element.iterchildren("fermeture")):
+    price_elements = list(element.iterchildren("prix"))
+    last_report = max((_get_time_text(price, "maj") for price in price_elements), default="")
+    # Some closures are never ended; a later price shows that the station has reopened.
+    if any(
+        _is_ongoing(closure) and _get_time_text(closure, "debut") >= last_report
+        for closure in element.iterchildren("fermeture")
+    ):
         raise RecordError("station is closed")
     yield build_station(
         station_id,
@@ -43,15 +49,20 @@ def _parse_station(element: XmlElement) -> Iterator[ParsedItem]:
         opening_hours=_convert_hours(element.find("horaires")),
     )
     shortage_starts = {
-        shortage.get("nom"): shortage.get("debut", "").replace("T", " ")
+        shortage.get("nom"): _get_time_text(shortage, "debut")
         for shortage in element.iterchildren("rupture")
         if _is_ongoing(shortage)
     }
-    for price in element.iterchildren("prix"):
+    for price in price_elements:
         fuel_name = price.get("nom", "")
-        is_sold_out = price.get("maj", "").replace("T", " ") < shortage_starts.get(fuel_name, "")
+        is_sold_out = _get_time_text(price, "maj") < shortage_starts.get(fuel_name, "")
         if fuel_name in FUEL_TYPES and not is_sold_out:
             yield _parse_price(station_id, FUEL_TYPES[fuel_name], price)
+
+
+def _get_time_text(element: XmlElement, attribute: str) -> str:
+    """Return a local time in a form that sorts chronologically; "" if it is missing."""
+    return element.get(attribute, "").replace("T", " ")
 
 
 def _is_ongoing(element: XmlElement) -> bool:

@@ -26,6 +26,7 @@ FUEL_TYPES = {
     "Precio Gases licuados del petróleo": FuelType.LPG,
 }
 WEEKDAY_LETTERS = "LMXJVSD"
+DAY_RANGE = re.compile(r"\w(-\w)?")
 
 # The feed has no brand field, and signs often add the site to the brand, as in "BP ROMICA".
 BRAND_IN_SIGN = re.compile(
@@ -79,11 +80,13 @@ def convert_schedule(schedule: str) -> str | None:
     try:
         for rule in schedule.upper().split(";"):
             days, hours = (part.strip() for part in rule.split(":", 1))
+            if not DAY_RANGE.fullmatch(days):
+                return None
             first, last = WEEKDAY_LETTERS.index(days[0]), WEEKDAY_LETTERS.index(days[-1])
             periods = [_convert_period(period.strip()) for period in hours.split("Y")]
             for offset in range((last - first) % 7 + 1):
                 periods_by_weekday[(first + offset) % 7] = periods
-    except (IndexError, ValueError):
+    except ValueError:
         return None
     # Hundreds of stations fill in Monday alone, which does not mean that they close for six days.
     return build_weekly_expression(periods_by_weekday) if len(periods_by_weekday) > 1 else None
