@@ -37,9 +37,11 @@ COARSE_RADIUS_M = ceil(
     CORRIDOR_RADIUS_M + SAMPLE_SPACING_M / 2 + PIECE_TOLERANCE_DEGREES * METRES_PER_DEGREE
 )
 
+# The subquery hides the array's length from the planner, so PostgreSQL reuses one plan.
+PIECES_PARAMETER = select(bindparam("pieces", type_=ARRAY(LargeBinary))).scalar_subquery()
 PIECES = (
     select(literal_column("ST_GeogFromWKB(wkb)").label("line"))
-    .select_from(func.unnest(bindparam("pieces", type_=ARRAY(LargeBinary))).alias("wkb"))
+    .select_from(func.unnest(PIECES_PARAMETER).alias("wkb"))
     .cte("pieces")
     .prefix_with("MATERIALIZED")
 )

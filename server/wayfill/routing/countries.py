@@ -21,12 +21,18 @@ NO_COUNTRY = ""
 # Twice the median error of generalised borders. Shorter visits count as such errors.
 MIN_VISIT_LENGTH_M = 50
 MAX_COASTLINE_GAP_M = 2000
-LINE_TOLERANCE_DEGREES = 1e-4
+SEGMENTS_PER_BOX = 256
 
+# Bounding boxes select a few parts too many, and spare the database every exact intersection test.
 # Exact borders come last, so that they overwrite generalised ones where the two overlap.
 SELECT_PARTS = text("""
     SELECT code, ST_AsBinary(geometry) FROM country_parts
-    WHERE ST_Intersects(geometry, ST_GeomFromWKB(:wkb, 4326))
+    WHERE geometry && ANY(ARRAY(
+        SELECT ST_MakeEnvelope(west, south, east, north, 4326)
+        FROM unnest((SELECT CAST(:west AS float8[])), (SELECT CAST(:south AS float8[])),
+                    (SELECT CAST(:east AS float8[])), (SELECT CAST(:north AS float8[])))
+            AS box (west, south, east, north)
+    ))
     ORDER BY is_exact, code
 """)
 
@@ -39,7 +45,7 @@ class CountryMap:
 
     def locate_points(self, coordinates: FloatArray) -> CountryArray:
         countries = np.full(len(coordinates), NO_COUNTRY, "U2")
-        lng, lat = coordinates.T
+        lng, lat = np.ascontiguousarray(coordinates.T)
         for code, polygon in self.parts:
             west, south, east, north = polygon.bounds
             indexes = np.flatnonzero(
@@ -81,18 +87,24 @@ def list_countries(countries: CountryArray) -> list[str]:
 
 
 async def load_route_countries(connection: AsyncConnection, routes: Sequence[Route]) -> CountryMap:
-    lines = shapely.MultiLineString([shapely.LineString(route.coordinates) for route in routes])
-    simplified = shapely.simplify(lines, LINE_TOLERANCE_DEGREES, preserve_topology=False)
-    return await load_country_map(connection, simplified)
+    boxes = np.concatenate([compute_bounding_boxes(route.midpoints) for route in routes])
+    return await load_country_map(connection, boxes)
+
+
+def compute_bounding_boxes(points: FloatArray) -> FloatArray:
+    """Return (west, south, east, north) for each run of `SEGMENTS_PER_BOX` points."""
+    starts = np.arange(0, len(points), SEGMENTS_PER_BOX)
+    return np.hstack((np.minimum.reduceat(points, starts), np.maximum.reduceat(points, starts)))
 
 
 async def find_point_countries(connection: AsyncConnection, coordinates: FloatArray) -> list[str]:
-    country_map = await load_country_map(connection, shapely.MultiPoint(coordinates))
+    country_map = await load_country_map(connection, np.hstack((coordinates, coordinates)))
     return list(country_map.locate_points(coordinates).tolist())
 
 
-async def load_country_map(connection: AsyncConnection, geometry: BaseGeometry) -> CountryMap:
-    rows = await connection.execute(SELECT_PARTS, {"wkb": geometry.wkb})
+async def load_country_map(connection: AsyncConnection, boxes: FloatArray) -> CountryMap:
+    parameters = dict(zip(("west", "south", "east", "north"), boxes.T.tolist(), strict=True))
+    rows = await connection.execute(SELECT_PARTS, parameters)
     parts = [(code, shapely.from_wkb(wkb)) for code, wkb in rows]
     shapely.prepare([polygon for _, polygon in parts])
     return CountryMap(parts)

@@ -6,7 +6,6 @@ from typing import Any
 
 import shapely
 from sqlalchemy import (
-    ARRAY,
     Boolean,
     ColumnElement,
     Double,
@@ -22,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from wayfill.routing.corridor import encode_pieces
+from wayfill.routing.corridor import PIECES_PARAMETER, encode_pieces
 from wayfill.routing.route import Route
 from wayfill.traffic.incidents import INCIDENT_COLUMNS, build_unexpired_condition
 from wayfill.traffic.models import FlowSite, Incident
@@ -37,7 +36,7 @@ SEGMENTS_PER_PIECE = 8
 
 NOW = bindparam("now", type_=Incident.expires_at.type)
 PIECES = (
-    select(func.ST_GeomFromWKB(func.unnest(bindparam("pieces", type_=ARRAY(LargeBinary))), 4326))
+    select(func.ST_GeomFromWKB(func.unnest(PIECES_PARAMETER), 4326))
     .cte("pieces")
     .prefix_with("MATERIALIZED")
 )
