@@ -1,6 +1,7 @@
 import numpy as np
 
-from tests.support.routing import build_road, build_route
+from dev.demo import landmarks
+from tests.support.routing import build_road, build_route, calculate_routes
 from wayfill.routing.candidate import Candidate
 from wayfill.routing.energy import compute_segment_energies
 from wayfill.routing.labels import assign_labels, select_options
@@ -60,3 +61,9 @@ def test_a_much_slower_alternative_is_not_offered():
     direct = build_candidate(build_road(50, edge_id=1))
 
     assert select_options([direct, build_candidate(build_road(80, edge_id=2))]) == [direct]
+
+
+def test_a_single_option_carries_every_label(demo_client):
+    result = calculate_routes(demo_client, landmarks.TOLL_ROAD_TRIP, singleOption=True)
+
+    assert [option["labels"] for option in result["options"]] == [["FASTEST", "SHORTEST", "ECO"]]

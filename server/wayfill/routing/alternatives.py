@@ -2,6 +2,7 @@
 
 import asyncio
 from dataclasses import replace
+from itertools import chain
 
 import numpy as np
 
@@ -15,22 +16,32 @@ ALTERNATE_COUNT = 2
 OPTIONAL_SEARCH_TIMEOUT_SHARE = 0.4
 
 
-async def fetch_alternatives(client: ValhallaClient, query: EngineQuery) -> list[Route]:
-    """Return the engine's best route by time first, or nothing if there is no route."""
+async def fetch_alternatives(
+    client: ValhallaClient, query: EngineQuery, timeout_s: float
+) -> list[Route]:
+    """Return distinct routes, the engine's best by time first, or nothing if there is no route."""
     objectives = [Objective.DISTANCE]
     if query.costing in (messages.AUTO, messages.MOTORCYCLE):
         objectives.append(Objective.ENERGY)
     fastest_routes, *other_routes = await asyncio.gather(
         fetch_fastest_routes(client, query),
-        *(fetch_optional_routes(client, replace(query, objective=each)) for each in objectives),
+        *(
+            fetch_optional_routes(client, replace(query, objective=each), timeout_s)
+            for each in objectives
+        ),
     )
-    return [route for routes in (fastest_routes, *other_routes) for route in routes]
+    routes_by_path: dict[bytes, Route] = {}
+    for route in chain(fastest_routes, *other_routes):
+        routes_by_path.setdefault(route.coordinates.tobytes(), route)
+    return list(routes_by_path.values())
 
 
-async def fetch_optional_routes(client: ValhallaClient, query: EngineQuery) -> list[Route]:
+async def fetch_optional_routes(
+    client: ValhallaClient, query: EngineQuery, timeout_s: float
+) -> list[Route]:
     """A search that shuns motorways can be slow on a long trip, and must not fail the request."""
     try:
-        async with asyncio.timeout(client.timeout_s * OPTIONAL_SEARCH_TIMEOUT_SHARE):
+        async with asyncio.timeout(timeout_s * OPTIONAL_SEARCH_TIMEOUT_SHARE):
             return await client.fetch_routes(query)
     except TimeoutError:
         return []

@@ -84,7 +84,7 @@ def tighten_query(
     """Block the roads on which `candidates` violate `rules`.
 
     Toll roads or motorways are excluded everywhere if the candidates use no permitted ones, which
-    saves attempts, and on the last attempt.
+    saves attempts, on the last attempt, and once no further points can be blocked.
     """
     blocked_points = set(query.blocked_points)
     toll_usage: list[tuple[Mask, Mask]] = []
@@ -101,12 +101,14 @@ def tighten_query(
         motorways = route.select_roads(messages.MOTORWAY) & ~route.ramp_mask
         motorway_usage.append((motorways & ~route.segments["is_toll"], is_charged))
 
+    is_within_limit = len(blocked_points) <= MAX_BLOCKED_POINT_COUNT
+    is_last_resort = is_last_attempt or not is_within_limit
+
     def should_exclude(usage: list[tuple[Mask, Mask]]) -> bool:
         has_violation = any((is_used & is_charged).any() for is_used, is_charged in usage)
         has_permitted_use = any((is_used & ~is_charged).any() for is_used, is_charged in usage)
-        return has_violation and (is_last_attempt or not has_permitted_use)
+        return has_violation and (is_last_resort or not has_permitted_use)
 
-    is_within_limit = len(blocked_points) <= MAX_BLOCKED_POINT_COUNT
     return replace(
         query,
         blocked_points=frozenset(blocked_points) if is_within_limit else query.blocked_points,

@@ -1,8 +1,8 @@
 """Route calculation: candidates, verification, selection, surroundings, response."""
 
-import asyncio
 from dataclasses import replace
 from datetime import datetime
+from time import monotonic
 
 import numpy as np
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
@@ -12,7 +12,6 @@ from wayfill.errors import ApiError
 from wayfill.routing.candidate import Candidate
 from wayfill.routing.countries import list_known_countries
 from wayfill.routing.errors import (
-    EngineTimeoutError,
     IdenticalStopsError,
     NoRouteError,
     RegionNotCoveredError,
@@ -46,12 +45,11 @@ async def calculate_routes(
     async with open_connection(database) as connection:
         trip = await load_trip(connection, request, now.date())
 
-    finder = CandidateFinder(client, database, trip, TrafficAssessor(now), request.single_option)
-    try:
-        async with asyncio.timeout(client.timeout_s):
-            candidates, ignores_limits = await search_candidates(finder, build_base_query(trip))
-    except TimeoutError:
-        raise EngineTimeoutError(client.timeout_s) from None
+    deadline_s = monotonic() + client.timeout_s
+    finder = CandidateFinder(
+        client, database, trip, TrafficAssessor(now), request.single_option, deadline_s
+    )
+    candidates, ignores_limits = await search_candidates(finder, build_base_query(trip))
     selected = select_options(candidates)[: 1 if request.single_option else None]
 
     async with open_connection(database) as connection:

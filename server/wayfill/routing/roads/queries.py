@@ -12,14 +12,17 @@ from wayfill.routing.roads.limits import Limits
 from wayfill.routing.route import Route
 from wayfill.routing.valhalla.query import LngLat
 
-# Each blocked point costs the engine a road search. Crossings beyond the limit are the farthest
-# from the trip, and are blocked only once a route uses them.
-MAX_CROSSING_COUNT = 4000
+# Each blocked point costs the engine a road search, so only crossings that the trip can plausibly
+# reach are blocked in advance, nearest first. Any other is blocked once a route uses it.
+MAX_CROSSING_COUNT = 10_000
+MIN_REACH_DEGREES = 0.5
 
 SELECT_CROSSINGS = text("""
-    SELECT country, ST_X(location), ST_Y(location) FROM border_crossings
+    WITH trip AS MATERIALIZED (SELECT ST_GeomFromWKB(:stops, 4326) AS line)
+    SELECT country, ST_X(location), ST_Y(location) FROM border_crossings, trip
     WHERE country = ANY(:countries) AND (is_drivable OR NOT :is_motorised)
-    ORDER BY ST_Distance(location, ST_GeomFromWKB(:stops, 4326)), id
+      AND ST_Distance(location, line) <= greatest(ST_Length(line), :min_reach_degrees)
+    ORDER BY ST_Distance(location, line), id
     LIMIT :limit
 """)
 SELECT_LIMITS = text("""
@@ -36,6 +39,7 @@ async def load_border_crossings(
             "countries": countries,
             "is_motorised": is_motorised,
             "stops": shapely.LineString(stops).wkb,
+            "min_reach_degrees": MIN_REACH_DEGREES,
             "limit": MAX_CROSSING_COUNT,
         }
         for country, lng, lat in await connection.execute(SELECT_CROSSINGS, parameters):

@@ -11,6 +11,7 @@ from itertools import pairwise
 import numpy as np
 
 from wayfill.routing.candidate import Candidate
+from wayfill.routing.errors import EngineTimeoutError
 from wayfill.routing.finder import CandidateFinder
 from wayfill.routing.geometry import (
     FloatArray,
@@ -47,12 +48,16 @@ async def add_detours(
         open_count = sum(not each.traffic.closed_mask.any() for each in found)
         needs_options = open_count < min(MIN_OPEN_OPTION_COUNT, len(found))
         round_finder = finder if needs_options else replace(finder, is_fastest_only=True)
-        latest = await round_finder.find_candidates(next_query)
-        if not latest and next_query.blocked_directions:
-            # A closure cuts off a stop. Penalties still steer around the other closures.
-            may_block = False
-            next_query = replace(next_query, blocked_directions=frozenset())
+        try:
             latest = await round_finder.find_candidates(next_query)
+            if not latest and next_query.blocked_directions:
+                # A closure cuts off a stop. Penalties still steer around the other closures.
+                may_block = False
+                next_query = replace(next_query, blocked_directions=frozenset())
+                latest = await round_finder.find_candidates(next_query)
+        except EngineTimeoutError:
+            # The routes found so far are valid, and they report their delays and closures.
+            break
         query = next_query
         found += latest
     return select_usable(found)
