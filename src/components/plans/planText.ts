@@ -1,0 +1,51 @@
+import type { Schemas } from '@/api/client';
+import { formatMeasure, getTankUnit } from '@/components/vehicles/vehicleUnits';
+import { i18n } from '@/i18n';
+import type { VehicleProfile } from '@/services/routing';
+import type { PlanKind } from '@/store/planSettingsStore';
+import type { Formatters } from '@/utils/formatters';
+
+/** A smaller saving is within the rounding of the amounts. */
+export const MIN_NOTED_SAVING = 0.1;
+const MIN_NOTED_DETOUR_S = 30;
+
+export function getStationName({
+  name,
+  operator,
+}: Pick<Schemas['StationAlongRoute'], 'name' | 'operator'>): string {
+  return name ?? operator ?? i18n.t('routing:stations.unnamed');
+}
+
+export function formatPercent(percent: number): string {
+  return i18n.t('plans:percent', { percent });
+}
+
+/** In the unit of the pump, whatever units the driver uses for distances. */
+export function formatFuelAmount(
+  amount: number,
+  fuelType: VehicleProfile['fuelType'],
+  formatters: Formatters,
+): string {
+  const unit = { ...getTankUnit(fuelType, 'metric'), fractionDigits: 1 };
+  return formatMeasure(amount, unit, formatters);
+}
+
+export function describeDetour(detourS: number, { formatDuration }: Formatters): string {
+  return detourS < MIN_NOTED_DETOUR_S
+    ? i18n.t('plans:noDetour')
+    : i18n.t('plans:detour', { duration: formatDuration(detourS) });
+}
+
+/** Names the stretch that the vehicle cannot cover, and how far it gets. */
+export function describeGap(
+  { fromStation, toStation, fromM, toM, rangeM }: Schemas['PlanGap'],
+  kind: PlanKind,
+  { formatDistance }: Formatters,
+): string {
+  return i18n.t(`plans:${kind}.gap`, {
+    from: fromStation ? getStationName(fromStation) : i18n.t('plans:gap.start'),
+    to: toStation ? getStationName(toStation) : i18n.t('plans:gap.destination'),
+    distance: formatDistance(toM - fromM),
+    range: formatDistance(rangeM),
+  });
+}
