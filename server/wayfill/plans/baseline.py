@@ -5,12 +5,13 @@ from collections.abc import Callable
 from wayfill.plans.optimizer import Problem, Purchase, Site, Solution
 from wayfill.plans.search import SiteTable
 
-type RankSite = Callable[[Site], float]
+type RankSite = Callable[[Site, int], float]
+"""Takes a site and the current reach."""
 
 
-def rank_by_reserve_distance(site: Site) -> float:
+def rank_by_reserve_distance(site: Site, reach: int) -> float:
     """Rank first the station nearest to the point at which the reserve is reached."""
-    return -site.departure_position
+    return reach - site.departure_position
 
 
 async def simulate_driver(
@@ -48,7 +49,7 @@ async def choose_site(
         )
 
     indexes = [index for index in table.sites if index >= first_index and is_useful(index)]
-    for index in sorted(indexes, key=lambda index: (rank_site(table.bounds[index]), -index)):
+    for index in sorted(indexes, key=lambda index: (rank_site(table.bounds[index], reach), -index)):
         await table.measure_sites([index])
         if is_useful(index):
             return index

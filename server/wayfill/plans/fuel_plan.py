@@ -43,7 +43,8 @@ class FuelPlanner(Planner[FuelOffer]):
     def compute_stay_s(self, purchase: Purchase) -> float:
         return STOP_OVERHEAD_S
 
-    async def build_plan(self) -> FuelPlan:
+    async def find_solution_and_baseline(self) -> tuple[Solution | None, Solution | None]:
+        """The baseline is filling up at the reserve, and the solution never costs more."""
         solution, baseline = await asyncio.gather(
             self.find_solution(), simulate_driver(self.gauge.problem, self.table)
         )
@@ -52,7 +53,10 @@ class FuelPlanner(Planner[FuelOffer]):
         # The search may have ended within its tolerance before the baseline's sites were measured.
         if baseline and (solution is None or baseline.cost < solution.cost):
             solution = baseline
+        return solution, baseline
 
+    async def build_plan(self) -> FuelPlan:
+        solution, baseline = await self.find_solution_and_baseline()
         stops, baseline_stops = self.describe_stops(solution), self.describe_stops(baseline)
         cost = sum_costs(stops)
         baseline_cost = sum_costs(baseline_stops) if baseline_stops else None
