@@ -23,18 +23,21 @@ function runsOn(profile: VehicleProfile | undefined, fuelType: FuelType): boolea
   return profile?.fuelType === fuelType || (isPetrol(profile?.fuelType) && isPetrol(fuelType));
 }
 
-/** A fill-up of the selected fuel: the default vehicle's if it runs on it, else a typical car's. */
+/** A fill-up of `fuelType`: that of `profile` if it runs on it, else a typical car's. */
+export function estimateFillUp(profile: VehicleProfile | undefined, fuelType: FuelType): FillUp {
+  const ownCar = runsOn(profile, fuelType) ? profile : undefined;
+  const typicalCar = typicalCars[fuelType];
+  const tankCapacity = ownCar?.tankCapacity ?? typicalCar.tankCapacity;
+  return {
+    fuelType,
+    fillAmount: Math.ceil(tankCapacity * FILLED_TANK_SHARE),
+    consumptionPer100: ownCar?.consumptionPer100 ?? typicalCar.consumptionPer100,
+  };
+}
+
+/** A fill-up of the selected fuel, for the default vehicle. */
 export function useFillUp(): FillUp {
   const fuelType = useSettingsStore((settings) => settings.fuelType);
   const profile = useVehiclesStore((state) => selectDefaultVehicle(state)?.profile);
-  return useMemo(() => {
-    const ownCar = runsOn(profile, fuelType) ? profile : undefined;
-    const typicalCar = typicalCars[fuelType];
-    const tankCapacity = ownCar?.tankCapacity ?? typicalCar.tankCapacity;
-    return {
-      fuelType,
-      fillAmount: Math.ceil(tankCapacity * FILLED_TANK_SHARE),
-      consumptionPer100: ownCar?.consumptionPer100 ?? typicalCar.consumptionPer100,
-    };
-  }, [fuelType, profile]);
+  return useMemo(() => estimateFillUp(profile, fuelType), [fuelType, profile]);
 }

@@ -62,7 +62,9 @@ test('best value ahead', async ({ app, locale }) => {
   const { page } = app;
   await app.open('/search', START);
   await navigateToPlace(page, 'Hohenems');
-  await page.getByRole('button', { name: getStrings(locale).navigation.stations.fuelTitle }).click();
+  await page
+    .getByRole('button', { name: getStrings(locale).navigation.stations.fuelTitle })
+    .click();
   await expect(page.getByTestId('best-value-ahead').first()).toBeVisible();
   await app.takeScreenshot('plan-stations-ahead');
   await page.getByRole('dialog').getByRole('button', { expanded: false }).first().click();

@@ -7,21 +7,18 @@ import { Pressable, View } from 'react-native';
 
 import type { Schemas } from '@/api/client';
 import { PowerText } from '@/components/chargers/PowerText';
+import { BestValueAhead } from '@/components/plans/BestValueAhead';
+import { getStationName } from '@/components/plans/planText';
 import { EmptyState, Icon, Notice, Section, Sheet, showToast, Text } from '@/components/ui';
 import type { GuidanceState } from '@/guidance/state';
 import { canAddStop } from '@/guidance/stops';
 import { useFormatters } from '@/hooks/useFormatters';
-import { i18n } from '@/i18n';
 import { useNavigationController } from '@/navigation/useNavigationController';
 import { useNavigationStore } from '@/store/navigationStore';
 
 const MAX_STATION_COUNT = 12;
 
 type Station = Schemas['FuelStationAlongRoute'] | Schemas['ChargerAlongRoute'];
-
-function getStationName({ name, operator }: Station): string {
-  return name ?? operator ?? i18n.t('routing:stations.unnamed');
-}
 
 function StationFigure({ station }: { station: Station }): ReactNode {
   const { formatAge, formatPumpPrice } = useFormatters();
@@ -49,44 +46,61 @@ interface StationsAheadProps {
 }
 
 function StationList({ guidance, stations, onAdded }: StationsAheadProps): ReactNode {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation(['navigation', 'plans']);
+  const preferences = useNavigationStore((state) => state.preferences);
   const { formatDistance } = useFormatters();
   const controller = useNavigationController();
 
-  function addStation(station: Station): void {
+  function addStation(station: Schemas['StationAlongRoute']): void {
     const name = getStationName(station);
     controller.addStop({ ...station, label: name }, station.distanceAlongM);
     showToast(t('stations.added', { name }));
     onAdded();
   }
 
+  const fuelType = preferences?.profile.fuelType;
+  const usesFuel = preferences && fuelType && fuelType !== 'ELECTRIC';
   return (
-    <Section footer={t('stations.hint')}>
-      {stations.map((station) => (
-        <Pressable
-          key={station.id}
-          role="button"
-          testID="station-ahead"
-          accessibilityHint={t('stations.hint')}
-          className="min-h-16 flex-row items-center gap-3 px-4 py-2 active:opacity-60"
-          onPress={() => addStation(station)}
-        >
-          <View className="flex-1">
-            <Text variant="headline" numberOfLines={1}>
-              {getStationName(station)}
-            </Text>
-            <Text variant="footnote" color="secondary" tabular>
-              {t('stations.distance', {
-                ahead: formatDistance(station.distanceAlongM - guidance.progressM),
-                offset: formatDistance(station.distanceFromRouteM),
-              })}
-            </Text>
-          </View>
-          <StationFigure station={station} />
-          <Icon icon={CirclePlus} color="tint" size={26} />
-        </Pressable>
-      ))}
-    </Section>
+    <>
+      {usesFuel && (
+        <BestValueAhead
+          key={guidance.route.option.id}
+          guidance={guidance}
+          preferences={preferences}
+          fuelType={fuelType}
+          onSelect={addStation}
+        />
+      )}
+      <Section
+        title={usesFuel ? t('plans:ahead.nextTitle') : undefined}
+        footer={t('stations.hint')}
+      >
+        {stations.map((station) => (
+          <Pressable
+            key={station.id}
+            role="button"
+            testID="station-ahead"
+            accessibilityHint={t('stations.hint')}
+            className="min-h-16 flex-row items-center gap-3 px-4 py-2 active:opacity-60"
+            onPress={() => addStation(station)}
+          >
+            <View className="flex-1">
+              <Text variant="headline" numberOfLines={1}>
+                {getStationName(station)}
+              </Text>
+              <Text variant="footnote" color="secondary" tabular>
+                {t('stations.distance', {
+                  ahead: formatDistance(station.distanceAlongM - guidance.progressM),
+                  offset: formatDistance(station.distanceFromRouteM),
+                })}
+              </Text>
+            </View>
+            <StationFigure station={station} />
+            <Icon icon={CirclePlus} color="tint" size={26} />
+          </Pressable>
+        ))}
+      </Section>
+    </>
   );
 }
 
@@ -96,7 +110,7 @@ interface StationsAheadSheetProps {
   onClose: () => void;
 }
 
-/** The next fuel stations on the route, or chargers for an electric vehicle. A tap adds a stop. */
+/** The best-value and the next fuel stations, or the next chargers. A tap adds a stop. */
 export function StationsAheadSheet({
   visible,
   guidance,

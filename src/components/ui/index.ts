@@ -18,6 +18,7 @@ export * from './Section';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './Slider';
 export * from './TabBar';
 export * from './Text';
 export * from './TextField';

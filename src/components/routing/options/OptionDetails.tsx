@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { PlanSection } from '@/components/plans/PlanSection';
 import type { RouteCalculation, RouteOption, RouteRequest } from '@/services/routing';
 import { isMotorised } from '@/store/vehiclesStore';
 
@@ -20,7 +21,10 @@ export function OptionDetails({ option, request, vehicle }: OptionDetailsProps):
       <CostBreakdown option={option} />
       {vehicle && <LimitWarnings warnings={option.warnings} vehicle={vehicle} />}
       {isMotorised(request.profile.type) && (
-        <StationsAlongRoute option={option} request={request} />
+        <>
+          <PlanSection option={option} request={request} />
+          <StationsAlongRoute option={option} request={request} />
+        </>
       )}
     </>
   );

@@ -10,6 +10,7 @@ export { default as favourites } from './favourites.json';
 export { default as fuel } from './fuel.json';
 export { default as map } from './map.json';
 export { default as navigation } from './navigation.json';
+export { default as plans } from './plans.json';
 export { default as prices } from './prices.json';
 export { default as routing } from './routing.json';
 export { default as search } from './search.json';
