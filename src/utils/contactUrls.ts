@@ -4,7 +4,7 @@ const WEB_SCHEME = /^https?:\/\//i;
 
 /** Dials the first number in `phone`. The trunk prefix in "+49 (0)7531" is not dialled. */
 export function buildPhoneUrl(phone: string): string {
-  const number = /\+?[\d(][\d\s()./\u2010-\u2015-]*/.exec(phone)?.[0] ?? '';
+  const number = /[+\d(][+\d\s()./\u2010-\u2015-]*/.exec(phone)?.[0] ?? '';
   const isInternational = /^\(?(\+|00)/.test(phone.trim());
   const digits = (isInternational ? number.replace('(0)', '') : number).replace(/[^\d+]/g, '');
   return `tel:${digits}`;
