@@ -36,6 +36,6 @@ test('camping and club sites', async ({ app, locale }) => {
   await captureCategory(app, 'club', clubSites.name, clubSites.kinds.BRANCH);
 
   await app.open('/favourites');
-  await app.page.getByText('Club Office Konstanz').waitFor();
+  await app.page.getByTestId('campsite-rating').waitFor();
   await app.takeScreenshot('camping-favourites');
 });

@@ -44,6 +44,7 @@ def upgrade() -> None:
         sa.Column("country", sa.Text),
         sa.Column("pitch_count", sa.Integer),
         sa.Column("is_free", sa.Boolean),
+        sa.Column("rating", sa.Double),
     )
     op.create_table(
         "campsite_ratings",
@@ -56,6 +57,8 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger, primary_key=True, autoincrement=False),
         sa.Column("rollup_index", sa.SmallInteger, nullable=False),
         sa.Column("kind", sa.Text, nullable=False),
+        sa.Column("rating", sa.Double),
+        sa.Column("facilities", ARRAY(sa.Text)),
     )
     create_place_table(
         "club_sites",

@@ -1,13 +1,13 @@
 import pytest
 
-from tests.support.camping import KONSTANZ, format_campsite_node, insert_ratings, list_campsites
+from tests.support.camping import KONSTANZ, format_campsite_node, import_ratings, list_campsites
 from tests.support.fuel import import_extract
 
 VIEWPORT = {"layer": "camping", "bbox": "9,47.5,9.4,47.8"}
 
 
 @pytest.fixture
-def campsites(feed_importer, engine):
+def campsites(feed_importer):
     address = {"addr:street": "Seeweg", "addr:housenumber": "3", "addr:city": "Konstanz"}
     import_extract(
         feed_importer,
@@ -18,7 +18,7 @@ def campsites(feed_importer, engine):
         format_campsite_node(3, "caravan_site", toilets="yes"),
         format_campsite_node(4, "caravan_site"),
     )
-    insert_ratings(engine, {"osm:n1": 4, "osm:n2": 3.9, "osm:n3": 0})
+    import_ratings(feed_importer, {"osm:n1": 4, "osm:n2": 3.9, "osm:n3": 0})
 
 
 @pytest.mark.parametrize(
@@ -47,6 +47,14 @@ def test_list_pins_and_clusters_apply_the_same_filters(
 
 def test_a_rating_of_zero_differs_from_no_rating(campsites, client):
     assert [item["rating"] for item in list_campsites(client)] == [4, 3.9, 0, None]
+
+
+def test_a_withdrawn_rating_leaves_the_clusters(campsites, feed_importer, client):
+    import_ratings(feed_importer, {"osm:n2": 3.9, "osm:n3": 0})
+
+    response = client.get("/map/pins", params={**VIEWPORT, "zoom": 4, "minRating": 4})
+
+    assert response.json()["clusters"] == []
 
 
 def test_the_cursor_continues_after_the_first_page(campsites, client):

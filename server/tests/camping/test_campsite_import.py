@@ -2,14 +2,14 @@ from collections import Counter
 
 import pytest
 
-from tests.support.camping import KONSTANZ, format_campsite_node, insert_ratings, list_campsites
+from tests.support.camping import KONSTANZ, format_campsite_node, import_ratings, list_campsites
 from tests.support.fuel import format_node, import_extract
 
 
-def test_a_rating_survives_an_import_that_lacks_its_campsite(feed_importer, engine, client):
+def test_a_rating_survives_an_import_that_lacks_its_campsite(feed_importer, client):
     nodes = [format_campsite_node(1), format_campsite_node(2)]
     import_extract(feed_importer, *nodes)
-    insert_ratings(engine, {"osm:n1": 4.5})
+    import_ratings(feed_importer, {"osm:n1": 4.5})
 
     import_extract(feed_importer, nodes[1])
     assert client.get("/camping/osm:n1").status_code == 404

@@ -1,8 +1,4 @@
-from sqlalchemy import insert
-
-from tests.support.chargers import NOW
 from tests.support.fuel import format_node
-from wayfill.camping.models import CampsiteRating
 
 KONSTANZ = {"lat": 47.66, "lng": 9.17}
 
@@ -13,13 +9,9 @@ def format_campsite_node(node_id, tourism="camp_site", **tags):
     return format_node(node_id, lat, KONSTANZ["lng"], {"tourism": tourism, **tags})
 
 
-def insert_ratings(engine, ratings_by_id):
-    rows = [
-        {"campsite_id": campsite_id, "rating": rating, "updated_at": NOW}
-        for campsite_id, rating in ratings_by_id.items()
-    ]
-    with engine.begin() as connection:
-        connection.execute(insert(CampsiteRating), rows)
+def import_ratings(feed_importer, ratings_by_id):
+    lines = [f"{campsite_id},{rating}" for campsite_id, rating in ratings_by_id.items()]
+    feed_importer.import_documents("campsite-ratings", "\n".join(["campsite_id,rating", *lines]))
 
 
 def list_campsites(client, **parameters):

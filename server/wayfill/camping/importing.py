@@ -1,10 +1,11 @@
-"""The campsite step of `wayfill import osm`. It never touches the club's ratings."""
+"""The campsite step of `wayfill import osm`. It never changes the club's ratings."""
 
 from sqlalchemy import func, update
 
 from wayfill.borders.service import select_country_code
 from wayfill.camping.models import Campsite
 from wayfill.camping.osm_parser import KINDS, CampsiteRecord, parse_osm_campsite
+from wayfill.camping.ratings import copy_ratings_to_campsites
 from wayfill.feeds.context import ImportContext
 from wayfill.feeds.formats import ImportTarget
 from wayfill.feeds.snapshots import delete_missing_rows
@@ -31,6 +32,7 @@ def merge_campsites(context: ImportContext) -> None:
         .where(Campsite.source == context.source)
         .values(country=func.coalesce(border_country.scalar_subquery(), Campsite.country))
     )
+    copy_ratings_to_campsites(context.connection)
     context.execute("ANALYZE campsites")
 
 

@@ -26,6 +26,8 @@ class Campsite(PlaceColumns, Base):
     country: Mapped[str | None]
     pitch_count: Mapped[int | None]
     is_free: Mapped[bool | None]
+    rating: Mapped[float | None] = mapped_column(Double)
+    """A copy of `CampsiteRating.rating`, so that filters and the pin grid need no join."""
 
 
 class CampsiteRating(Base):

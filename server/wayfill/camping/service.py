@@ -2,10 +2,10 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from wayfill.camping.models import Campsite, CampsiteRating
+from wayfill.camping.models import Campsite
 from wayfill.camping.schemas import (
     CampingFilters,
     CampingListQuery,
@@ -16,12 +16,6 @@ from wayfill.camping.schemas import (
 from wayfill.places.nearby import fetch_nearest_rows
 from wayfill.places.service import describe_nearby_place, load_place_detail, select_places
 
-RATING = (
-    select(CampsiteRating.rating)
-    .where(CampsiteRating.campsite_id == Campsite.id)
-    .scalar_subquery()
-    .label("rating")
-)
 _CAMPSITES = select_places(Campsite).add_columns(
     Campsite.name,
     Campsite.kind,
@@ -29,7 +23,7 @@ _CAMPSITES = select_places(Campsite).add_columns(
     Campsite.country,
     Campsite.pitch_count,
     Campsite.is_free,
-    RATING,
+    Campsite.rating,
 )
 
 
@@ -40,10 +34,7 @@ def build_camping_conditions(filters: CampingFilters) -> list[ColumnElement[bool
     if filters.facility:
         conditions.append(Campsite.facilities.contains(filters.facility))
     if filters.min_rating is not None:
-        rated_ids = select(CampsiteRating.campsite_id).where(
-            CampsiteRating.rating >= filters.min_rating
-        )
-        conditions.append(Campsite.id.in_(rated_ids))
+        conditions.append(Campsite.rating >= filters.min_rating)
     return conditions
 
 

@@ -61,7 +61,12 @@ CAMPING_GRID = Grid(
     "camping",
     Campsite.__table__,
     CampsiteSignature.__table__,
-    (Rollup(("kind",), 10),),
+    (
+        Rollup(("kind",), 10),
+        Rollup(("kind", "rating"), 10),
+        Rollup(("kind", "facilities"), 10),
+        Rollup(("kind", "rating", "facilities"), 10),
+    ),
 )
 GRIDS = (FUEL_GRID, CHARGER_GRID, CAMPING_GRID)
 

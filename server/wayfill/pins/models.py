@@ -68,3 +68,5 @@ class CampsiteSignature(SignatureColumns, Base):
     __tablename__ = "pin_campsite_signatures"
 
     kind: Mapped[str]
+    rating: Mapped[float | None]
+    facilities: Mapped[list[str] | None] = mapped_column(ARRAY(Text))

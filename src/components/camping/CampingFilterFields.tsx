@@ -10,7 +10,7 @@ import { toggleValue } from '@/utils/arrays';
 import { formatMinRating, getActiveFilters } from './campingFilters';
 import { allFacilities, campsiteKindIcons, campsiteKinds, facilityIcons } from './campingIcons';
 
-const MIN_RATING_OPTIONS = [null, 2, 3, 4, 4.5];
+const MIN_RATING_OPTIONS = [null, 3, 4, 4.5];
 const QUICK_MIN_RATING = 4;
 const { setFilters } = campingFilterStore;
 

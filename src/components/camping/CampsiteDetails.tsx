@@ -7,10 +7,10 @@ import { ContactSection } from '@/components/places/ContactSection';
 import { DataCredits } from '@/components/places/DataCredits';
 import { OpeningHours } from '@/components/places/OpeningHours';
 import { OpenStatusText } from '@/components/places/OpenStatusText';
-import { Card, Icon, IconTile, Section, Text } from '@/components/ui';
+import { Card, Icon, Section, Text } from '@/components/ui';
 import { useCountryName } from '@/hooks/useCountryName';
 
-import { campsiteKindIcons, facilityIcons } from './campingIcons';
+import { facilityIcons } from './campingIcons';
 import { RatingFigure } from './RatingFigure';
 
 type Site = Campsite | CampsiteDetail;
@@ -25,7 +25,6 @@ function SummaryCard({ site }: { site: Site }): ReactNode {
   ].filter(Boolean);
   return (
     <Card className="flex-row items-center gap-3 px-4 py-3">
-      <IconTile icon={campsiteKindIcons[site.kind]} color="camping" size={44} />
       <View className="flex-1">
         <Text variant="headline">{t(`kinds.${site.kind}`)}</Text>
         {facts.length > 0 && (

@@ -20,7 +20,7 @@ export function ClubSiteRow({ item: site, target }: ClubSiteRowProps): ReactNode
   return (
     <PlaceRow
       target={target}
-      subtitle={[t(`kinds.${site.kind}`), site.address].filter(Boolean).join(' · ')}
+      subtitle={[t(`kinds.${site.kind}`), site.city].filter(Boolean).join(' · ')}
       leading={<IconTile icon={kindStyles[site.kind].icon} color="club" size={44} />}
     >
       <DistanceText distanceM={site.distanceM} />

@@ -8,7 +8,7 @@ import { placeCategories } from './categories';
 import type { PlaceCategory } from './types';
 
 /** Below this window width, divided by the font scale, only the selected chip has a label. */
-const MIN_LABELLED_WIDTH = 375;
+const MIN_LABELLED_WIDTH = 600;
 
 /** Map Home's layer switcher. */
 export function LayerChips({ selectedCategory }: { selectedCategory: PlaceCategory }): ReactNode {

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from wayfill.camping.enums import CampsiteKind
 from wayfill.camping.models import Campsite
 from wayfill.camping.schemas import CampingFilters
-from wayfill.camping.service import RATING, build_camping_conditions
+from wayfill.camping.service import build_camping_conditions
 from wayfill.pins.grid import CAMPING_GRID
 from wayfill.pins.layer import PinLayer, PinRow, PinSelect, PlaceFilter
 from wayfill.schemas import Position
@@ -38,7 +38,9 @@ class CampingLayer(PinLayer[CampingFilters, CampsitePin]):
         return PlaceFilter(build_camping_conditions(filters))
 
     def select_pins(self, filters: CampingFilters) -> PinSelect:
-        return select(Campsite.id, Campsite.lat, Campsite.lng, Campsite.name, Campsite.kind, RATING)
+        return select(
+            Campsite.id, Campsite.lat, Campsite.lng, Campsite.name, Campsite.kind, Campsite.rating
+        )
 
     def build_pin(self, row: PinRow, filters: CampingFilters, now: datetime) -> CampsitePin:
         return CampsitePin(layer="camping", **row._asdict())

@@ -8,6 +8,7 @@ from typing import Annotated, NamedTuple
 from pydantic import AfterValidator, BaseModel
 
 from wayfill.camping.models import MAX_RATING
+from wayfill.camping.ratings import copy_ratings_to_campsites
 from wayfill.feeds.cells import TextCell, accept_range
 from wayfill.feeds.context import ImportContext
 from wayfill.feeds.formats import FeedFormat, ImportTarget
@@ -70,6 +71,7 @@ def _merge_ratings(context: ImportContext) -> None:
     replace_rows(
         context, "campsite_ratings", STAGED_RATINGS, "campsite_id", [("updated_at", ":now")]
     )
+    copy_ratings_to_campsites(context.connection)
     publish_place_changes(context.connection, "camping", map(PlaceChange._make, affected_sites))
 
 
@@ -77,5 +79,5 @@ CAMPSITE_RATINGS_FORMAT = FeedFormat(
     name="campsite-ratings",
     attribution="",
     parse=partial(parse_spreadsheet, row_model=RatingColumns, build_records=_build_records),
-    targets=(ImportTarget("campsite_ratings", (STAGED_RATINGS,), _merge_ratings, _check_ratings),),
+    targets=(ImportTarget("camping", (STAGED_RATINGS,), _merge_ratings, _check_ratings),),
 )
