@@ -206,7 +206,12 @@ def test_german_opening_times_include_holidays_and_closures():
 
 @pytest.mark.parametrize(
     ("name", "expected"),
-    [("CALLE DE  LA LUNA, 4B", "Calle de la Luna, 4B"), ("OMV", "OMV"), ("bft\0Nord", "bft Nord")],
+    [
+        ("CALLE DE  LA LUNA, 4B", "Calle de la Luna, 4B"),
+        ("CALLE MAYOR Nº 2", "Calle Mayor Nº 2"),
+        ("OMV", "OMV"),
+        ("bft\0Nord", "bft Nord"),
+    ],
 )
 def test_names_in_capitals_are_tidied(name, expected):
     assert tidy_name(name) == expected

@@ -24,7 +24,10 @@ def get_operator_key(name: str) -> str:
 def tidy_name(value: object) -> str | None:
     """Clean `value`, and give text in all capitals the usual capitalisation."""
     name = clean_text(value)
-    if name is None or not name.isupper() or len(name) <= MAX_ACRONYM_LENGTH:
+    if name is None or len(name) <= MAX_ACRONYM_LENGTH:
+        return name
+    # Unicode classes the ordinal indicators of "Nº" and "1ª" as lower case.
+    if not name.replace("º", "").replace("ª", "").isupper():
         return name
     name = _WORD.sub(lambda match: _tidy_word(match[0]), name)
     return name[0].upper() + name[1:]
