@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { FillUp, FillUpCost, ValueComparison } from '@/api/bestValue';
 import { Text } from '@/components/ui';
+import { formatMeasure, getConsumptionUnit } from '@/components/vehicles/vehicleUnits';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface CostLineProps {
@@ -35,7 +36,10 @@ interface CostComparisonProps {
 /** The calculation behind a verdict. */
 export function CostComparison({ comparison, fillUp }: CostComparisonProps): ReactNode {
   const { t } = useTranslation('prices');
-  const { formatDistance, formatMoney, formatNumber } = useFormatters();
+  const formatters = useFormatters();
+  const { formatDistance, formatMoney, formatNumber, units } = formatters;
+  const consumptionUnit = getConsumptionUnit(fillUp.fuelType, units);
+  // The amount stays in the unit of the pump price.
   const unit = fillUp.fuelType === 'CNG' ? 'kg' : 'l';
 
   const renderCost = (title: string, cost: FillUpCost) => (
@@ -61,7 +65,9 @@ export function CostComparison({ comparison, fillUp }: CostComparisonProps): Rea
           comparison.nearestCost,
         )}
       <Text variant="caption" color="secondary">
-        {t('value.basis', { consumption: formatNumber(fillUp.consumptionPer100), unit })}
+        {t('value.basis', {
+          consumption: formatMeasure(fillUp.consumptionPer100, consumptionUnit, formatters),
+        })}
       </Text>
     </>
   );
