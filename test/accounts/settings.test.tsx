@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { queryClient } from '@/api/queryClient';
 import { favourites } from '@/store/favouritesStore';
+import { getDefaultFuelType } from '@/store/settingsStore';
 import { listRecords } from '@/sync/replica';
 
 import { FakeApi } from '../fakes/fakeApi';
@@ -16,6 +17,14 @@ test('a chosen language applies at once', async () => {
   await advanceTime();
 
   expect(screen.getByText('Einstellungen')).toBeOnTheScreen();
+});
+
+test.each([
+  ['ES', 'E5'],
+  ['DE', 'E10'],
+  [null, 'E10'],
+])('the default fuel in region %s is %s', (regionCode, expectedFuelType) => {
+  expect(getDefaultFuelType(regionCode)).toBe(expectedFuelType);
 });
 
 test('clearing the cache keeps the favourites', async () => {
