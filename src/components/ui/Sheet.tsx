@@ -8,7 +8,13 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  useWindowDimensions,
+  View,
+  type Text as NativeText,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -38,6 +44,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={style} />;
+}
+
+/** VoiceOver ignores the siblings of a modal view, and this one is a sibling of the screens. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
+  );
 }
 
 export interface SheetProps {
@@ -79,6 +94,7 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<NativeText>(null);
   const [headerHeight, setHeaderHeight] = useState(68);
   const [footerHeight, setFooterHeight] = useState(74 + insets.bottom);
 
@@ -90,11 +106,19 @@ function PresentedSheet({
   }, []);
   useAndroidBack(onClose);
 
+  /** TalkBack has no modal views, so its focus would stay on the screen behind the sheet. */
+  function moveTalkBackFocus(snapIndex: number): void {
+    if (Platform.OS !== 'android' || snapIndex < 0 || !titleRef.current) return;
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
       // The ref is null once the owner has hidden the sheet, which needs no second notification.
       onDismiss={() => modalRef.current && onClose()}
+      onChange={moveTalkBackFocus}
+      containerComponent={modal ? ModalContainer : undefined}
       snapPoints={snapPoints}
       enableDynamicSizing={!snapPoints}
       stackBehavior="push"
@@ -131,7 +155,13 @@ function PresentedSheet({
             >
               <View className="mb-1 mt-2 h-1 w-9 self-center rounded-full bg-secondary/40" />
               <View className="flex-row items-center pl-4 pr-2">
-                <Text role="heading" variant="title2" numberOfLines={2} className="flex-1">
+                <Text
+                  ref={titleRef}
+                  role="heading"
+                  variant="title2"
+                  numberOfLines={2}
+                  className="flex-1"
+                >
                   {title}
                 </Text>
                 {headerRight}

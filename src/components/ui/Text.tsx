@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
@@ -18,6 +18,7 @@ interface TextProps extends NativeTextProps {
   weight?: FontWeight;
   /** Equal-width digits, for figures that change or align in columns. */
   tabular?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 /** Font and colour come from the props; `className` is for layout. */

@@ -1,7 +1,7 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 
 import { fontFamilies, textVariants, useTheme } from '@/theme';
 
@@ -40,6 +40,11 @@ export function TextField({
   const keyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   const idleBorder = isFocused ? 'border-tint' : 'border-separator';
   const message = error ?? hint;
+
+  // Neither VoiceOver nor TalkBack reads out a text because its role is `alert`.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   return (
     <View className={`gap-1.5 ${className}`}>
