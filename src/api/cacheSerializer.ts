@@ -25,17 +25,38 @@ function toSettledQuery({ state, ...query }: StoredQuery): StoredQuery {
   };
 }
 
-/** Serialises the most recently updated queries of `client` that fit into MAX_CACHE_LENGTH. */
+/** The key up to the layer and result type, such as `places/fuel/pins`. */
+function getQueryKind({ queryKey }: StoredQuery): string {
+  return queryKey
+    .slice(0, 3)
+    .filter((part) => typeof part === 'string')
+    .join('/');
+}
+
+/**
+ * Serialises the queries of `client` that fit into MAX_CACHE_LENGTH. Each kind of query gets an
+ * equal share, newest first, so that the pins of a few pans cannot displace lists and details.
+ */
 export function serializeBoundedCache(client: PersistedClient): string {
-  let remainingLength = MAX_CACHE_LENGTH;
-  const queries = client.clientState.queries
+  const lengthsByKind = new Map<string, number>();
+  const entries = client.clientState.queries
     .map(toSettledQuery)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .filter((query) => {
+    .map((query) => {
+      const kind = getQueryKind(query);
       const length = JSON.stringify(query).length + 1;
-      if (length > remainingLength) return false;
-      remainingLength -= length;
-      return true;
-    });
+      const cumulativeLength = (lengthsByKind.get(kind) ?? 0) + length;
+      if (length <= MAX_CACHE_LENGTH) lengthsByKind.set(kind, cumulativeLength);
+      return { query, length, cumulativeLength };
+    })
+    .sort((first, second) => first.cumulativeLength - second.cumulativeLength);
+
+  const queries: StoredQuery[] = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+  for (const { query, length } of entries) {
+    if (length > remainingLength) continue;
+    remainingLength -= length;
+    queries.push(query);
+  }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }

@@ -1,7 +1,10 @@
 import { MAX_CACHE_LENGTH, serializeBoundedCache } from '@/api/cacheSerializer';
 
 function serialize(states) {
-  const queries = states.map((state, index) => ({ queryKey: [index], state }));
+  const queries = states.map(({ kind = 'pins', ...state }, index) => ({
+    queryKey: ['places', 'fuel', kind, index],
+    state,
+  }));
   return serializeBoundedCache({
     timestamp: 0,
     buster: '',
@@ -17,6 +20,15 @@ test('the newest queries are kept when the cache exceeds its limit', () => {
   const text = serialize([1, 3, 2].map((dataUpdatedAt) => ({ data, dataUpdatedAt })));
 
   expect(parseQueries(text).map(({ state }) => state.dataUpdatedAt)).toEqual([3, 2]);
+});
+
+test('newer pins do not displace an older list', () => {
+  const data = 'x'.repeat(MAX_CACHE_LENGTH * 0.3);
+  const pins = [2, 3, 4].map((dataUpdatedAt) => ({ data, dataUpdatedAt }));
+
+  const text = serialize([...pins, { kind: 'list', data, dataUpdatedAt: 1 }]);
+
+  expect(parseQueries(text).map(({ queryKey }) => queryKey[2])).toContain('list');
 });
 
 test('one oversized query does not displace the others', () => {
