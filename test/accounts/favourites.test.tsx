@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useLocationStore } from '@/store/locationStore';
 
 import { createErrorResponse, FakeApi } from '../fakes/fakeApi';
+import { createFuelApi, createFuelStation } from '../fakes/fuelFixtures';
 import { advanceTime, renderApp } from '../renderApp';
-import { BAKERY, enterText, pressButton, starPlace } from './accountApi';
+import { BAKERY, enterText, openRoute, pressButton, starPlace } from './accountApi';
 
 test('undo restores a deleted favourite with its new name', async () => {
   await renderApp({ url: '/favourites' });
@@ -41,6 +42,19 @@ test('a station that the server no longer lists stays in the list', async () => 
 
   expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
   expect(screen.getByText('Old station')).toBeOnTheScreen();
+});
+
+test('returning to the tab requests current prices', async () => {
+  const station = createFuelStation();
+  const api = createFuelApi([station]);
+  await renderApp({ url: '/favourites', api });
+  await starPlace({ ...BAKERY, targetType: 'FUEL', targetId: station.id });
+  await openRoute('/more');
+  await advanceTime(120_000);
+
+  await openRoute('/favourites');
+
+  expect(api.getRequests(`/fuel/${station.id}`)).toHaveLength(2);
 });
 
 test('Home is chosen in Search', async () => {

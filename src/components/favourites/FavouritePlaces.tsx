@@ -1,6 +1,7 @@
-import { router } from 'expo-router';
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useFocusEffect } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,11 +30,25 @@ function PricesOfflineBadge({ stationId }: { stationId: string }): ReactNode {
   );
 }
 
+/** The tab stays mounted while hidden, and receives no live updates for its places then. */
+function useRefreshOnFocus(): void {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries(
+        { queryKey: ['places'], type: 'active', stale: true },
+        { cancelRefetch: false },
+      );
+    }, [queryClient]),
+  );
+}
+
 export function FavouritePlaces(): ReactNode {
   const { t } = useTranslation('favourites');
   const places = useFavourites();
   const firstStation = places.find(({ targetType }) => targetType === 'FUEL');
   useWatchedArea(useMemo(() => (places.length > 0 ? getBounds(places) : undefined), [places]));
+  useRefreshOnFocus();
 
   return (
     <>
