@@ -46,8 +46,12 @@ test('a pin opens the station with its prices', async ({ app, request }) => {
     params: { ...POSITION, radiusKm: 2, fuelType: 'E10', sort: 'price' },
   });
   const [station] = (await response.json()).items;
-  // Demo prices vary with the time, so at a lower zoom a neighbour's pin can win the collision.
+  // The basemap replaces the plain first style, and a press during that change hits nothing.
+  await app.page.waitForFunction(() =>
+    Boolean(globalThis.wayfill?.getMap()?.getLayer('basemap-road-primary-line')),
+  );
   await expect.poll(() => app.listMapFeatures('place-pins')).not.toEqual([]);
+  // Demo prices vary with the time, so at a lower zoom a neighbour's pin can win the collision.
   await app.moveMap(station, 16);
   await expect
     .poll(() => app.listMapFeatures('place-pins'))
