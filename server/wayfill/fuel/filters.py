@@ -1,10 +1,11 @@
 """The fuel filters and the staleness rule, for every query that lists stations."""
 
+import asyncio
 from collections.abc import Iterable, Mapping
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, bindparam, select
+from sqlalchemy import ARRAY, ColumnElement, Row, Text, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from wayfill.feeds.names import get_operator_key
@@ -50,9 +51,16 @@ async def build_filter_parameters(
             .distinct(),
             area_parameters,
         )
-        parameters["open_schedules"] = [
-            key
-            for key, expression, time_zone in schedules
-            if get_open_status(expression, time_zone, now).state is OpenState.OPEN
-        ]
+        # A continent has thousands, whose evaluation must not block the event loop.
+        parameters["open_schedules"] = await asyncio.to_thread(
+            _select_open_schedules, schedules.all(), now
+        )
     return parameters
+
+
+def _select_open_schedules(schedules: Iterable[Row[Any, Any, str]], now: datetime) -> list[str]:
+    return [
+        key
+        for key, expression, time_zone in schedules
+        if get_open_status(expression, time_zone, now).state is OpenState.OPEN
+    ]
