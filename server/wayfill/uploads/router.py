@@ -14,7 +14,7 @@ from wayfill.feeds.fields import clean_text
 from wayfill.uploads import service
 from wayfill.uploads.csv_templates import get_template_path
 from wayfill.uploads.enums import UploadKind
-from wayfill.uploads.schemas import UploadJob, UploadJobList, UploadOptions
+from wayfill.uploads.schemas import UploadJob, UploadJobList, UploadQuery
 
 router = APIRouter(prefix="/admin", tags=["admin"], dependencies=[Depends(require_admin)])
 
@@ -52,7 +52,7 @@ def _build_download(file_name: str, content: bytes) -> CsvResponse:
 )
 async def create_upload(
     kind: UploadKind,
-    options: Annotated[UploadOptions, Query()],
+    options: Annotated[UploadQuery, Query()],
     request: Request,
     admin_email: AdminEmail,
     connection: DatabaseConnection,

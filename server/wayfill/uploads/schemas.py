@@ -11,11 +11,13 @@ MAX_UPLOAD_BYTES = 32 * 1024**2
 
 
 class UploadOptions(ApiModel):
-    # A misspelt dryRun must not apply the file.
-    model_config = ConfigDict(extra="forbid")
-
     dry_run: bool = Field(default=False, description="Report the result and change nothing")
     replace: bool = Field(default=False, description="Delete the stored rows that the file lacks")
+
+
+class UploadQuery(UploadOptions):
+    # A misspelt dryRun must not apply the file.
+    model_config = ConfigDict(extra="forbid", validate_by_name=False)
 
 
 class UploadError(ApiModel):
