@@ -16,22 +16,32 @@ from wayfill.feeds.importer import import_feed
 DEMO_ATTRIBUTION = "Wayfill demo data"
 
 
-def import_demo_file(connection: Connection, format_name: str, path: Path, now: datetime) -> None:
+def import_demo_file(
+    connection: Connection, format_name: str, path: Path, now: datetime, *, is_partial: bool = False
+) -> None:
     options = ImportOptions(
         now=now,
         source=f"demo-{format_name}",
         attribution=DEMO_ATTRIBUTION,
         is_demo=True,
         allow_mass_deletion=True,
+        is_partial=is_partial,
     )
     import_feed(connection, format_name, [path], options)
 
 
-def import_demo_text(connection: Connection, format_name: str, content: str, now: datetime) -> None:
+def import_demo_text(
+    connection: Connection,
+    format_name: str,
+    content: str,
+    now: datetime,
+    *,
+    is_partial: bool = False,
+) -> None:
     with tempfile.TemporaryDirectory(prefix="wayfill-demo-") as directory:
         path = Path(directory) / format_name
         path.write_text(content, encoding="utf-8")
-        import_demo_file(connection, format_name, path, now)
+        import_demo_file(connection, format_name, path, now, is_partial=is_partial)
 
 
 def format_csv(rows: Iterable[Mapping[str, object]]) -> str:

@@ -50,6 +50,7 @@ def test_a_time_keeps_its_offset():
     [
         (parse_amount, "5.550", "ambiguous"),
         (parse_amount, "5,550", "ambiguous"),
+        (parse_amount, "1,63 €", "currency or scientific format"),
         (parse_amount, "nan", "not a number"),
         (parse_date, "01/02/2027", "ambiguous"),
         (parse_date, "46752", "not a date"),

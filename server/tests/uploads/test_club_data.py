@@ -61,8 +61,9 @@ def test_club_data_survives_the_next_osm_and_feed_import(uploader, engine, feed_
     assert all(station.benefit_programme for station in read_stations(engine).values())
 
 
-def test_the_first_tariff_upload_keeps_the_other_defaults(uploader, engine):
-    content = "country,kind,vehicle_class,price,valid_from\nAT,VIGNETTE,CAR,10,2026-01-01\n"
+@pytest.mark.parametrize("valid_from", ["2026-01-01", ""])
+def test_a_tariff_replaces_its_default_and_keeps_the_others(uploader, engine, valid_from):
+    content = f"country,kind,vehicle_class,price,valid_from\nAT,VIGNETTE,CAR,10,{valid_from}\n"
     uploader.apply_valid("toll-tariffs", content)
     rows = read_rows(engine, "toll-tariffs")
     assert len(rows) == len(read_default_tariffs())

@@ -12,6 +12,7 @@ from wayfill.uploads.csv_templates import get_template_path
 from wayfill.uploads.enums import UploadKind
 
 SITE_HEADER = "id,kind,name,lat,lng"
+TARIFF_HEADER = "country,kind,vehicle_class,name\n"
 PRICE_HEADER = "station_id,lat,lng,fuel_type,price,updated_at\n"
 
 
@@ -78,6 +79,7 @@ def test_errors_beyond_the_listed_ones_are_counted(uploader):
         ("members", MEMBER_LIST.encode("utf-16"), "not UTF-8"),
         ("members", build_workbook(), "is a workbook"),
         ("members", MEMBER_LIST.replace("007", "4.71E+11"), "scientific notation"),
+        ("members", MEMBER_LIST.replace("007", "123.456"), "thousands separators"),
         ("members", MEMBER_LIST.replace(",A,", ",#REF!,"), "spreadsheet error value"),
         ("members", MEMBER_LIST + "A@example.com,8,B,2027-12-31\n", "repeats an earlier row"),
         ("club-sites", MEMBER_LIST, "no header row has the columns id, kind"),
@@ -91,6 +93,7 @@ def test_errors_beyond_the_listed_ones_are_counted(uploader):
         ("campsite-ratings", "campsite_id,rating\nn1,4\n", "no known campsite"),
         ("fuel-benefits", "operator\nNobody\n", "operator has no known station"),
         ("fuel-benefits", "station_id\nosm:n1\n", "station_id names no known station"),
+        ("toll-tariffs", TARIFF_HEADER + "AT,VIGNETTE,CAR,Day\nAT,VIGNETTE,CAR,Year\n", "repeats"),
         ("toll-tariffs", "country,kind,vehicle_class\nAT,SECTION,CAR\n", "needs name, lat"),
         ("fuel-prices", PRICE_HEADER + "a,47.5,9.5,E10,1.6,2030-01-01 08:00\n", "in the future"),
         ("fuel-prices", PRICE_HEADER + "a,47.5,9.5,E10,1.6,2026-10-25 02:30\n", "clocks changed"),

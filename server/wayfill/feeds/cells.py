@@ -27,7 +27,11 @@ _GROUPED_AMOUNT = re.compile(
     r"[1-9][0-9]{0,2}(?P<separator>[.,'\u2019 ])[0-9]{3}((?P=separator)[0-9]{3})*"
     r"((?!(?P=separator))[.,][0-9]+)?"
 )
-_SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
+_SCIENTIFIC_NOTATION = re.compile(r"-?[0-9]([.,][0-9]+)?E[+-][0-9]+", re.IGNORECASE)
+_CURRENCY_SIGN = re.compile("[€$£]")
+_FORMATTED_INTEGER = re.compile(r"[1-9][0-9]{0,2}([.,'\u2019][0-9]{3})+([.,]0+)?|[0-9]+[.,]0+")
+_SPACED_INTEGER = re.compile(r"[1-9][0-9]{0,2}( [0-9]{3})+")
+_NUMBER_FORMAT_PREDICATE = "has thousands separators or decimals; format the column as text"
 _YEAR_FIRST_DATE = re.compile(r"([0-9]{4})[-/.]([0-9]{1,2})[-/.]([0-9]{1,2})")
 _DOTTED_DATE = re.compile(r"([0-9]{1,2})\. ?([0-9]{1,2})\. ?([0-9]{4}|[0-9]{2})")
 _YEAR_LAST_DATE = re.compile(r"([0-9]{1,2})[-/]([0-9]{1,2})[-/]([0-9]{4})")
@@ -40,9 +44,14 @@ _DATE_AND_TIME = re.compile(
 def parse_decimal(cell: str) -> float:
     """For values below 1000, in which a point or a comma can only be the decimal separator."""
     number = cell.replace("\N{MINUS SIGN}", "-")
-    if not _DECIMAL.fullmatch(number):
-        raise ValueError("is not a number")
-    return float(number.replace(",", "."))
+    if _DECIMAL.fullmatch(number):
+        return float(number.replace(",", "."))
+    if _SCIENTIFIC_NOTATION.fullmatch(number) or _CURRENCY_SIGN.search(number):
+        raise ValueError(
+            "is in a currency or scientific format, which may have rounded it; "
+            "set the column's format to General"
+        )
+    raise ValueError("is not a number")
 
 
 def parse_amount(cell: str) -> float:
@@ -135,6 +144,14 @@ def _check_digits_intact(cell: str) -> str:
             "is in scientific notation and has lost digits; "
             "format the column as text and enter the value again"
         )
+    if _FORMATTED_INTEGER.fullmatch(cell):
+        raise ValueError(_NUMBER_FORMAT_PREDICATE)
+    return cell
+
+
+def _check_ungrouped(cell: str) -> str:
+    if _SPACED_INTEGER.fullmatch(cell):
+        raise ValueError(_NUMBER_FORMAT_PREDICATE)
     return cell
 
 
@@ -166,6 +183,8 @@ _POSITION_HINT = " (Europe); check the decimal separator and the order of lat an
 TextCell = Annotated[str, limit_length(MAX_TEXT_LENGTH)]
 CodeCell = Annotated[TextCell, AfterValidator(_check_digits_intact)]
 """Text that a spreadsheet may have taken for a number."""
+UngroupedCodeCell = Annotated[CodeCell, AfterValidator(_check_ungrouped)]
+"""A code that is never written in groups of three digits."""
 IdentifierCell = Annotated[CodeCell, AfterValidator(_check_identifier)]
 EmailCell = Annotated[TextCell, AfterValidator(_parse_email)]
 HoursCell = Annotated[str, limit_length(MAX_HOURS_LENGTH), AfterValidator(_parse_opening_hours)]

@@ -27,19 +27,25 @@ def reject_rows(
         """,
         **parameters,
     )
-    for row_number, value in rows:
-        error = RecordError(f"{column} {predicate}", value, column)
+    for row in rows.mappings():
+        row_number = row["row_number"]
+        error = RecordError(f"{column} {predicate}", row[column], column)
         context.report.imported_counts[table.label] -= 1
         context.report.add_rejection(Rejection.from_error(error, f"row {row_number}", row_number))
 
 
-def reject_repeated_rows(context: ImportContext, table: StagingTable, *key_columns: str) -> None:
-    """Of several rows with the same `key_columns`, reject all but the first."""
+def reject_repeated_rows(
+    context: ImportContext, table: StagingTable, *key_columns: str, key_sql: str | None = None
+) -> None:
+    """Of several rows with the same `key_columns`, reject all but the first.
+
+    `key_sql` replaces the plain comparison of the columns.
+    """
     first_column, *other_columns = key_columns
     qualifier = f" with the same {', '.join(other_columns)}" if other_columns else ""
     repeated_records = f"""
         SELECT unnest((array_agg(record_number ORDER BY record_number))[2:])
-        FROM {table.name} GROUP BY {", ".join(key_columns)} HAVING count(*) > 1
+        FROM {table.name} GROUP BY {key_sql or ", ".join(key_columns)} HAVING count(*) > 1
     """
     predicate = f"repeats an earlier row{qualifier}"
     reject_rows(context, table, first_column, predicate, f"record_number IN ({repeated_records})")

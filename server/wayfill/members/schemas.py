@@ -4,7 +4,6 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from wayfill.auth.schemas import EmailAddress
 from wayfill.schemas import ApiModel, RequiredShortText
 
 # Printable ASCII, which Code 128 encodes. Longer values get too dense to scan from a phone.
@@ -12,17 +11,10 @@ MAX_BARCODE_LENGTH = 24
 BarcodeValue = Annotated[str, StringConstraints(pattern=rf"^[ -~]{{1,{MAX_BARCODE_LENGTH}}}$")]
 
 
-class MembershipDetails(ApiModel):
+class MemberCard(ApiModel):
     member_number: RequiredShortText
     holder_name: RequiredShortText
     valid_until: date
     barcode_value: BarcodeValue
-
-
-class Membership(MembershipDetails):
-    email: EmailAddress
-
-
-class MemberCard(MembershipDetails):
     user_id: UUID
     fetched_at: datetime

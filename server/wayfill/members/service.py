@@ -1,14 +1,12 @@
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Connection, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from wayfill.auth.models import UserRow
 from wayfill.members.models import MembershipRow
-from wayfill.members.schemas import MemberCard, Membership, MembershipDetails
+from wayfill.members.schemas import MemberCard
 
 
 async def find_member_card(
@@ -23,17 +21,3 @@ async def find_member_card(
     if row is None:
         return None
     return MemberCard.model_validate({**row, "user_id": user_id, "fetched_at": now})
-
-
-def save_memberships(connection: Connection, memberships: Sequence[Membership]) -> None:
-    """Insert `memberships`, replacing those with the same address."""
-    if not memberships:
-        return
-    statement = insert(MembershipRow)
-    connection.execute(
-        statement.on_conflict_do_update(
-            index_elements=[MembershipRow.email],
-            set_={name: statement.excluded[name] for name in MembershipDetails.model_fields},
-        ),
-        [membership.model_dump() for membership in memberships],
-    )

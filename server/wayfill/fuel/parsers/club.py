@@ -8,13 +8,13 @@ from zoneinfo import ZoneInfo
 from pydantic import BaseModel
 
 from wayfill.feeds.cells import (
-    CodeCell,
     DateTimeCell,
     HoursCell,
     IdentifierCell,
     LatitudeCell,
     LongitudeCell,
     TextCell,
+    UngroupedCodeCell,
     accept_members,
     accept_range,
 )
@@ -40,7 +40,7 @@ class PriceColumns(BaseModel):
     name: TextCell | None = None
     operator: TextCell | None = None
     street: TextCell | None = None
-    postcode: CodeCell | None = None
+    postcode: UngroupedCodeCell | None = None
     city: TextCell | None = None
     lat: LatitudeCell
     lng: LongitudeCell

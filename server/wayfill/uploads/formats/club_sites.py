@@ -16,6 +16,7 @@ from wayfill.feeds.cells import (
     LatitudeCell,
     LongitudeCell,
     TextCell,
+    UngroupedCodeCell,
     accept_members,
 )
 from wayfill.feeds.context import ImportContext
@@ -52,7 +53,7 @@ class ClubSiteColumns(BaseModel):
     kind: Annotated[ClubSiteKind, accept_members(ClubSiteKind)]
     name: TextCell
     street: TextCell | None = None
-    postcode: CodeCell | None = None
+    postcode: UngroupedCodeCell | None = None
     city: TextCell | None = None
     lat: LatitudeCell
     lng: LongitudeCell

@@ -7,7 +7,7 @@ from typing import Annotated, NamedTuple
 
 from pydantic import AfterValidator, BaseModel
 
-from wayfill.feeds.cells import CodeCell, DateCell, EmailCell, TextCell
+from wayfill.feeds.cells import CodeCell, DateCell, EmailCell, TextCell, UngroupedCodeCell
 from wayfill.feeds.context import ImportContext
 from wayfill.feeds.formats import FeedFormat, ImportTarget
 from wayfill.feeds.readers.spreadsheet import parse_spreadsheet
@@ -22,15 +22,12 @@ def _check_encodable(cell: str) -> str:
     return cell
 
 
-BarcodeCell = Annotated[CodeCell, AfterValidator(_check_encodable)]
-
-
 class MemberColumns(BaseModel):
     email: EmailCell
-    member_number: BarcodeCell
+    member_number: Annotated[CodeCell, AfterValidator(_check_encodable)]
     holder_name: TextCell
     valid_until: DateCell
-    barcode_value: BarcodeCell | None = None
+    barcode_value: Annotated[UngroupedCodeCell, AfterValidator(_check_encodable)] | None = None
 
 
 class MemberRecord(NamedTuple):
@@ -47,7 +44,9 @@ STAGED_MEMBERS = StagingTable("staged_memberships", MemberRecord, "members")
 
 def _build_records(row: MemberColumns, row_number: int) -> Iterator[MemberRecord]:
     barcode_value = row.barcode_value or row.member_number.replace(" ", "")
-    yield MemberRecord(row_number, **(dict(row) | {"barcode_value": barcode_value}))
+    yield MemberRecord(
+        row_number, row.email, row.member_number, row.holder_name, row.valid_until, barcode_value
+    )
 
 
 def _check_members(context: ImportContext) -> None:

@@ -17,10 +17,8 @@ from wayfill.tolls.service import read_default_tariffs, replace_tariffs
 from wayfill.tolls.tariffs import Tariff, VehicleClass
 
 # As in `TariffTable`, a name distinguishes sections only.
-_KEY_SQL = """
-    country, kind, vehicle_class, CASE kind WHEN 'SECTION' THEN name ELSE '' END,
-    coalesce(valid_from, '-infinity')
-"""
+_ITEM_SQL = "country, kind, vehicle_class, CASE kind WHEN 'SECTION' THEN name ELSE '' END"
+_KEY_SQL = f"{_ITEM_SQL}, coalesce(valid_from, '-infinity')"
 
 
 class TariffColumns(Tariff):
@@ -73,7 +71,7 @@ def _build_records(row: TariffColumns, row_number: int) -> Iterator[TariffRecord
 
 def _check_tariffs(context: ImportContext) -> None:
     reject_repeated_rows(
-        context, STAGED_TARIFFS, "country", "kind", "vehicle_class", "name", "valid_from"
+        context, STAGED_TARIFFS, "country", "kind", "vehicle_class", "valid_from", key_sql=_KEY_SQL
     )
 
 
@@ -81,6 +79,12 @@ def _merge_tariffs(context: ImportContext) -> None:
     # The defaults apply only while the table is empty, so the first import starts from a copy.
     if not context.execute("SELECT EXISTS (SELECT FROM toll_tariffs)").scalar_one():
         replace_tariffs(context.connection, read_default_tariffs())
+    # An undated tariff applies now, but would lose to a stored one that has started.
+    context.execute(f"""
+        DELETE FROM toll_tariffs WHERE valid_from <= :now AND ({_ITEM_SQL}) IN (
+            SELECT {_ITEM_SQL} FROM staged_toll_tariffs WHERE valid_from IS NULL
+        )
+    """)
     replace_rows(context, "toll_tariffs", STAGED_TARIFFS, _KEY_SQL)
 
 
