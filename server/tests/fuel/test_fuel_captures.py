@@ -18,6 +18,12 @@ def import_capture(feed_importer, real_data_directory):
     )
 
 
+@pytest.fixture
+def skip_derived_data(monkeypatch):
+    """The search index and the pin grid take a third of an import; the Barcelona test has both."""
+    monkeypatch.setattr("wayfill.feeds.importer.POST_IMPORT_STEPS", ())
+
+
 def get_counts(report):
     """Imported stations, imported price records and rejected records."""
     counts = report.imported_counts
@@ -55,6 +61,7 @@ def test_barcelona_has_real_diesel_prices_and_a_route_to_the_cheapest(
     assert route["durationS"] > route["distanceM"] / (120 / 3.6)
 
 
+@pytest.mark.usefixtures("skip_derived_data")
 def test_french_captures(import_capture, engine):
     assert get_counts(import_capture("fuel-fr", "fr/instantane_2019.zip")) == (9_940, 22_638, 2)
     assert read_prices(engine, "fuel-fr:22100006") == {"DIESEL": 1.459, "E5": 1.583}
@@ -68,6 +75,7 @@ def test_french_captures(import_capture, engine):
     assert read_prices(engine, station.id) == {"DIESEL": 1.735, "E10": 1.749}
 
 
+@pytest.mark.usefixtures("skip_derived_data")
 def test_italian_captures(import_capture, engine):
     report = import_capture("fuel-it", *(f"it/2025/{name}" for name in ITALIAN_FILES))
     assert get_counts(report) == (24_328, 74_797, 21)
@@ -82,6 +90,7 @@ def test_italian_captures(import_capture, engine):
     assert read_history(engine, "fuel-it:3464", "DIESEL") == [1.789, 2.179]
 
 
+@pytest.mark.usefixtures("skip_derived_data")
 def test_german_captures(import_capture, engine):
     station_id = "fuel-de:add209ff-7cb4-4f2d-9761-5b418a87f28f"
     report = import_capture("fuel-de", "de_csv/stations.csv.gz", GERMAN_LOG)
