@@ -88,6 +88,17 @@ for (const [name, [color, iconName]] of Object.entries(markers)) {
   writePng(`map/marker-${name}`, [38, 44], MAP_PIXEL_RATIO, drawMarker(color, iconName));
 }
 
+const incidents: Record<string, [color: string, iconName: string]> = {
+  closure: [colors.text, 'ban'],
+  accident: [colors.priceHigh, 'triangle-alert'],
+  jam: [colors.priceHigh, 'car-front'],
+  roadworks: [colors.priceMid, 'traffic-cone'],
+  other: [colors.secondary, 'info'],
+};
+for (const [name, [color, iconName]] of Object.entries(incidents)) {
+  writePng(`map/incident-${name}`, [38, 44], MAP_PIXEL_RATIO, drawMarker(color, iconName));
+}
+
 writePng(
   'map/vehicle',
   [52, 52],

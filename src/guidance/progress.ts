@@ -3,6 +3,7 @@ import type { LatLng } from '@/utils/geo';
 import type { GuidanceRoute, RouteStep, SpeedLimit } from './route';
 import { findIndexAtDistance, getBearingBetween, getLineLength, getPointAt } from './routeLine';
 import type { GuidanceState } from './state';
+import { getDelayS } from './traffic';
 
 const FOLLOWING_MANEUVER_TIME_S = 12;
 const FOLLOWING_MANEUVER_MIN_DISTANCE_M = 150;
@@ -19,7 +20,7 @@ export interface VehiclePose extends LatLng {
   bearingDeg: number;
 }
 
-/** The planned travel time from the start of `route` to `distanceM`. */
+/** The travel time without traffic from the start of `route` to `distanceM`. */
 function getPlannedTimeS({ steps }: GuidanceRoute, distanceM: number): number {
   const index = findIndexAtDistance(steps, distanceM);
   const step = steps[index]!;
@@ -31,12 +32,13 @@ function getPlannedTimeS({ steps }: GuidanceRoute, distanceM: number): number {
 
 /** Distance and time to `targetM` along the route; the default is the destination. */
 export function getRemaining(
-  { route, progressM }: GuidanceState,
+  { route, traffic, progressM }: GuidanceState,
   targetM = getLineLength(route.line),
 ): Remaining {
+  const plannedS = getPlannedTimeS(route, targetM) - getPlannedTimeS(route, progressM);
   return {
     distanceM: Math.max(0, targetM - progressM),
-    durationS: Math.max(0, getPlannedTimeS(route, targetM) - getPlannedTimeS(route, progressM)),
+    durationS: Math.max(0, plannedS + getDelayS(traffic, progressM, targetM)),
   };
 }
 

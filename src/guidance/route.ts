@@ -5,6 +5,7 @@ import type { FavouriteTarget } from '@/store/favouritesStore';
 import { getDistanceM, type LatLng } from '@/utils/geo';
 
 import { buildRouteLine, type RouteLine } from './routeLine';
+import { buildGuidanceTraffic, getDelayS } from './traffic';
 
 /** A station or other place keeps its identity, so that it can be saved as such on arrival. */
 export type Stop = Schemas['Waypoint'] & Partial<Pick<FavouriteTarget, 'targetType' | 'targetId'>>;
@@ -16,7 +17,7 @@ export interface RouteStep {
   maneuver: Maneuver;
   /** Distance from the start of the route to the maneuver. */
   distanceM: number;
-  /** Planned time from the start of the route to the maneuver. */
+  /** Time from the start of the route to the maneuver, without traffic delays. */
   elapsedS: number;
   /** The stop that this step arrives at; null unless it is the last step of a leg. */
   stop: Stop | null;
@@ -52,17 +53,19 @@ export interface GuidanceRoute {
 }
 
 function buildSteps(option: RouteOption, stops: readonly Stop[], line: RouteLine): RouteStep[] {
-  // The option's duration includes delays that its steps do not.
+  const traffic = buildGuidanceTraffic(line, option);
+  // Scaled so that the remaining time starts at the duration that the option showed.
   const stepsDurationS = option.steps.reduce((sum, { durationS }) => sum + durationS, 0);
   const timeScale = stepsDurationS > 0 ? option.durationS / stepsDurationS : 0;
   let nextElapsedS = 0;
   return option.steps.map((maneuver, index) => {
-    const elapsedS = nextElapsedS;
+    const { distanceM } = line[maneuver.polylineIndex]!;
+    const elapsedS = nextElapsedS - getDelayS(traffic, 0, distanceM);
     nextElapsedS += maneuver.durationS * timeScale;
     const isLastOfLeg = option.steps[index + 1]?.legIndex !== maneuver.legIndex;
     return {
       maneuver,
-      distanceM: line[maneuver.polylineIndex]!.distanceM,
+      distanceM,
       elapsedS,
       stop: isLastOfLeg ? stops[maneuver.legIndex + 1]! : null,
     };

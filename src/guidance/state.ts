@@ -1,5 +1,6 @@
 import type { Motion } from './motion';
 import type { GuidanceRoute, RouteLeg, Stop } from './route';
+import { buildGuidanceTraffic, type GuidanceTraffic } from './traffic';
 
 export type GuidanceStatus = 'ACTIVE' | 'REROUTING' | 'ARRIVED' | 'CANCELLED';
 
@@ -27,6 +28,8 @@ export interface RerouteState {
 export interface GuidanceState {
   status: GuidanceStatus;
   route: GuidanceRoute;
+  /** The latest traffic on `route`. */
+  traffic: GuidanceTraffic;
   /** The stops still to visit. The last one is the destination and is never removed. */
   remainingStops: readonly Stop[];
   /** The stop that was reached last, excluding the destination. */
@@ -64,6 +67,7 @@ export function createGuidanceState(route: GuidanceRoute): GuidanceState {
   return {
     status: 'ACTIVE',
     route,
+    traffic: buildGuidanceTraffic(route.line, route.option),
     remainingStops: route.legs.map(({ stop }) => stop),
     completedStop: null,
     isRouteStale: false,

@@ -31,6 +31,7 @@ import { describeTransition } from './announcements';
 import { PositionFeed } from './PositionFeed';
 import { requestRoute } from './requestRoute';
 import { getStopName } from './stopName';
+import { TrafficMonitor } from './TrafficMonitor';
 
 interface SessionPlan {
   preferences: RoutePreferences;
@@ -49,6 +50,7 @@ export class NavigationController {
   private plan: SessionPlan | null = null;
   /** Aborted when the session ends, which drops everything that is still in flight for it. */
   private session = new AbortController();
+  private trafficMonitor: TrafficMonitor | null = null;
 
   constructor(private readonly services: Services) {
     this.feed = new PositionFeed(services, {
@@ -100,6 +102,15 @@ export class NavigationController {
     this.updateGuidance((state) => addStop(state, { label, lat, lng }, routeDistanceM));
   }
 
+  /** Switches to the route in `useRouteOfferStore`. */
+  acceptRouteOffer(): void {
+    this.trafficMonitor?.acceptOffer();
+  }
+
+  dismissRouteOffer(): void {
+    this.trafficMonitor?.dismissOffer();
+  }
+
   setMuted(isMuted: boolean): void {
     useVoiceStore.setState({ isMuted });
     if (isMuted) this.services.speech.stop();
@@ -125,6 +136,7 @@ export class NavigationController {
     if (announcement) this.announce(announcement.text, announcement.isUrgent);
     if (isGuiding(guidance)) {
       saveSession(preferences, guidance, previous);
+      this.trafficMonitor?.handleUpdate(guidance, preferences);
     } else {
       clearSavedSession();
       this.releaseSession();
@@ -143,6 +155,7 @@ export class NavigationController {
     this.plan = plan;
     this.session = new AbortController();
     const { signal } = this.session;
+    this.trafficMonitor = new TrafficMonitor(this.services.routing, this, signal);
     const { preferences, stops } = plan;
     const destination = stops.at(-1)!;
     const setPhase = (phase: NavigationStartup['phase'], error?: unknown): void =>

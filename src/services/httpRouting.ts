@@ -16,5 +16,6 @@ export const httpRouting: RoutingService = {
     return (await readData(api.GET('/search/sights', { params, signal }))).items;
   },
   calculateRoutes: (body, signal) => readData(api.POST('/routes/calculate', { body, signal })),
+  getRouteTraffic: (body, signal) => readData(api.POST('/routes/traffic', { body, signal })),
   getCountries: (signal) => readData(api.GET('/routes/countries', { signal })),
 };

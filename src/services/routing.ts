@@ -22,5 +22,10 @@ export interface RoutingService {
     request: RouteCalculationRequest,
     signal?: AbortSignal,
   ): Promise<RouteCalculation>;
+  /** The current traffic on an option that was calculated earlier. */
+  getRouteTraffic(
+    request: Schemas['RouteTrafficRequest'],
+    signal?: AbortSignal,
+  ): Promise<Schemas['RouteTraffic']>;
   getCountries(signal?: AbortSignal): Promise<RoutingCountries>;
 }

@@ -46,6 +46,15 @@ const darkColors: Colors = {
 
 export const palettes: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
+/** Road colours by traffic flow. They lie on a casing, so both colour schemes share them. */
+export const flowColors = {
+  FREE: '#1FA855',
+  SLOW: '#F5A300',
+  JAMMED: '#E02B2B',
+  CLOSED: '#8A1212',
+  closedDash: '#FFFFFF',
+};
+
 /** Scanners need black on white, whatever the colour scheme. */
 export const barcodeColors = { bar: '#000000', space: '#FFFFFF' };
 

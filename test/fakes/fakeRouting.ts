@@ -85,6 +85,7 @@ export function createFakeRouting(places = [createSearchResult()]): jest.Mocked<
       createSearchResult({ kind: 'ADDRESS', name: 'Seestraße 1', ...position }),
     findSights: async () => places.filter(({ kind }) => kind === 'SIGHT'),
     calculateRoutes: async () => createCalculation(),
+    getRouteTraffic: async () => ({ trafficDelayS: 0, incidents: [], flow: [] }),
     getCountries: async () => ({ avoidable: ['AT', 'CH', 'DE'], vignette: ['AT', 'CH'] }),
   };
   return {
@@ -92,6 +93,7 @@ export function createFakeRouting(places = [createSearchResult()]): jest.Mocked<
     reverseGeocode: jest.fn(service.reverseGeocode),
     findSights: jest.fn(service.findSights),
     calculateRoutes: jest.fn(service.calculateRoutes),
+    getRouteTraffic: jest.fn(service.getRouteTraffic),
     getCountries: jest.fn(service.getCountries),
   };
 }

@@ -72,7 +72,7 @@ def generate_situations(now: datetime) -> Iterator[str]:
     yield datex.format_situation(
         "announced-roadworks",
         "ConstructionWorks",
-        format_section("13", (47.640, 9.195), (47.634, 9.218)),
+        format_section("A7", (47.640, 9.122), (47.628, 9.110)),
         starts_at=hour + timedelta(days=3),
         ends_at=hour + timedelta(days=12),
     )

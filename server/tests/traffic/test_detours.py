@@ -9,6 +9,7 @@ from dev.demo.landmarks import DEFAULT_POSITION, get_town_position
 from dev.demo.traffic import load_traffic
 from tests.support.routing import calculate_routes, decode_line, list_notice_codes
 from tests.support.traffic import format_closure, format_endpoints, format_jam, list_incidents
+from wayfill.routing.valhalla import query
 
 MOTORWAY_TRIP = [(41.2372, 1.8110), (41.2800, 1.9767)]
 # Follows the C-31, which has one carriageway for both directions.
@@ -86,6 +87,16 @@ def test_long_jam_changes_the_fastest_option(barcelona, publish, is_single_optio
     assert "FASTEST" in after["labels"]
     assert not is_driven(stretch, after)
     assert before["durationS"] < after["durationS"] < before["durationS"] + 3600
+
+
+def test_long_jam_is_avoided_when_the_engine_refuses_its_line(barcelona, publish, monkeypatch):
+    stretch = cut_stretch(get_fastest_option(barcelona, MOTORWAY_TRIP))
+    publish(format_jam(format_stretch(stretch), delay_s=3600))
+    off_road_line = query.CostFactorLine(((1.85, 41.25), (1.95, 41.27)), factor=2)
+    off_road_message = query.build_cost_factor_line(off_road_line)
+    monkeypatch.setattr(query, "build_cost_factor_line", lambda line: off_road_message)
+
+    assert not is_driven(stretch, get_fastest_option(barcelona, MOTORWAY_TRIP, singleOption=True))
 
 
 def test_short_jam_adds_its_delay_to_the_same_route(barcelona, publish):

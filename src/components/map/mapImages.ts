@@ -1,3 +1,8 @@
+import incidentAccident from '../../../assets/map/incident-accident.png';
+import incidentClosure from '../../../assets/map/incident-closure.png';
+import incidentJam from '../../../assets/map/incident-jam.png';
+import incidentOther from '../../../assets/map/incident-other.png';
+import incidentRoadworks from '../../../assets/map/incident-roadworks.png';
 import markerCampsite from '../../../assets/map/marker-campsite.png';
 import markerCharger from '../../../assets/map/marker-charger.png';
 import markerClub from '../../../assets/map/marker-club.png';
@@ -21,6 +26,11 @@ export const MAP_ICON_SIZE = 1 / 3;
 
 /** The images that `npm run generate:images` draws, by their name in `icon-image`. */
 export const mapImages = {
+  'incident-accident': incidentAccident,
+  'incident-closure': incidentClosure,
+  'incident-jam': incidentJam,
+  'incident-other': incidentOther,
+  'incident-roadworks': incidentRoadworks,
   'marker-campsite': markerCampsite,
   'marker-charger': markerCharger,
   'marker-club': markerClub,

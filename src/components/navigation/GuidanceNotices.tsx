@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RouteNotices } from '@/components/routing/options/RouteNotices';
+import { GuidanceTrafficNotice } from '@/components/traffic/GuidanceTrafficNotice';
 import { Icon, IconButton, Text } from '@/components/ui';
 import { hasLostSignal } from '@/guidance/progress';
 import type { Stop } from '@/guidance/route';
@@ -64,6 +65,7 @@ export function GuidanceNotices({ guidance }: { guidance: GuidanceState }): Reac
 
   return (
     <View className="items-center gap-2" pointerEvents="box-none">
+      <GuidanceTrafficNotice guidance={guidance} />
       {recentStop && (
         <FloatingNotice
           icon={CircleCheck}

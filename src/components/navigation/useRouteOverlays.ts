@@ -1,6 +1,8 @@
 import type { LineLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { useMemo } from 'react';
 
+import { useGuidanceFlowOverlays } from '@/components/traffic/useGuidanceFlowOverlays';
+import { useIncidentOverlay } from '@/components/traffic/useTrafficOverlays';
 import { getManeuverEndIndex } from '@/guidance/progress';
 import type { GuidanceRoute } from '@/guidance/route';
 import { getBearingBetween, getLineLength, getPointAt, sliceLine } from '@/guidance/routeLine';
@@ -66,6 +68,8 @@ function createTurnArrow({ line, steps }: GuidanceRoute, stepIndex: number): Map
   ]);
 }
 
+const FLOW_PAINT = { 'line-width': scaleWidth(12) };
+
 const ARROW_MIN_ZOOM = 15;
 const turnArrowLayers: OverlayLayer[] = [
   { ...createLineLayer('turn-outline', palettes.light.text, 10), minzoom: ARROW_MIN_ZOOM },
@@ -91,7 +95,7 @@ const turnArrowLayers: OverlayLayer[] = [
   { ...createLineLayer('turn', palettes.light.card, 7), minzoom: ARROW_MIN_ZOOM },
 ];
 
-/** The route line with its driven part dimmed, and an arrow on the next maneuver. */
+/** The route line with its driven part dimmed, its traffic, and an arrow on the next maneuver. */
 export function useRouteOverlays(guidance: GuidanceState): MapOverlay[] {
   const { colors } = useTheme();
   const { route, progressM, stepIndex } = guidance;
@@ -120,10 +124,14 @@ export function useRouteOverlays(guidance: GuidanceState): MapOverlay[] {
   );
   const currentLayers = useMemo(() => createAheadLayers('current', colors), [colors]);
   const turnArrow = useMemo(() => createTurnArrow(route, stepIndex), [route, stepIndex]);
+  const flowOverlays = useGuidanceFlowOverlays(guidance, FLOW_PAINT);
+  const incidentOverlay = useIncidentOverlay(guidance.traffic.incidents);
 
   return [
     { id: 'navigation-route', data: sections, layers: sectionLayers },
     { id: 'navigation-current', data: currentSection, layers: currentLayers },
+    ...flowOverlays,
     { id: 'navigation-turn', data: turnArrow, layers: turnArrowLayers },
+    incidentOverlay,
   ];
 }

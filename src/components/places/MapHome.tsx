@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { SearchPill } from '@/components/search/SearchPill';
 import { useDropPin } from '@/components/search/useDropPin';
+import { TrafficChip, TrafficLayerCard, useTrafficLayer } from '@/components/traffic/TrafficLayer';
 import { OfflineBadge, useBottomClearance } from '@/components/ui';
 import { NO_PADDING } from '@/services/mapView';
 import { closePlace, usePlaceStore } from '@/store/placeStore';
@@ -21,7 +22,7 @@ import { useHomeCamera } from './useHomeCamera';
 import { usePlacesMap } from './usePlacesMap';
 import { useRevealedPlace } from './useRevealedPlace';
 
-const TOP_CONTROLS_HEIGHT = 120;
+const TOP_CONTROLS_HEIGHT = 156;
 const BUTTON_COLUMN_WIDTH = 64;
 
 export function MapHome(): ReactNode {
@@ -41,6 +42,7 @@ export function MapHome(): ReactNode {
     moveCamera,
   );
   const dropPin = useDropPin();
+  const traffic = useTrafficLayer(viewport);
 
   useRevealedPlace(viewport, sheetPadding, moveCamera);
   // The sheet is not modal here, so it would otherwise stay open over the next screen.
@@ -58,12 +60,18 @@ export function MapHome(): ReactNode {
           bottom: isSheetOpen ? sheetHeight : bottom + cardsHeight,
         }}
         {...mapProps}
+        overlays={[traffic.flowOverlay, ...mapProps.overlays, traffic.incidentOverlay]}
+        onPress={(position) => {
+          traffic.clearSelection();
+          mapProps.onPress?.(position);
+        }}
       />
 
       <View pointerEvents="box-none" className="absolute" style={{ top: top + 8, left, right }}>
         <SearchPill />
         <LayerChips selectedCategory={category} />
-        <View pointerEvents="none" className="flex-row flex-wrap items-center gap-2 px-4">
+        <View pointerEvents="box-none" className="flex-row flex-wrap items-center gap-2 px-4">
+          <TrafficChip />
           {isUnreachable && <OfflineBadge updatedAt={offlineSince ?? undefined} />}
           <View>
             <DemoBadge solid />
@@ -80,6 +88,7 @@ export function MapHome(): ReactNode {
           onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
         >
           <LocationPrompt floating className="mb-2.5" />
+          <TrafficLayerCard layer={traffic} />
           {category.MapSummary && pins && viewport && (
             <category.MapSummary pins={pins} bounds={viewport.bounds} filters={filters} />
           )}

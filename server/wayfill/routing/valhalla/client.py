@@ -2,7 +2,6 @@
 
 import logging
 from collections.abc import Sequence
-from dataclasses import replace
 from http import HTTPStatus
 from typing import Any
 
@@ -16,7 +15,7 @@ from wayfill.routing.geometry import measure_distances_m
 from wayfill.routing.route import Route, join_legs
 from wayfill.routing.valhalla import messages_pb2 as messages
 from wayfill.routing.valhalla.legs import parse_leg
-from wayfill.routing.valhalla.query import EngineQuery, LngLat, encode_query
+from wayfill.routing.valhalla.query import EngineQuery, LngLat, block_penalised_lines, encode_query
 
 logger = logging.getLogger(__name__)
 
@@ -60,7 +59,7 @@ class ValhallaClient:
             raise RouteTooLongError
         if query.cost_factor_lines and not error_codes.isdisjoint(COST_FACTOR_ERROR_CODES):
             logger.warning("Valhalla refused a cost factor line with codes=%s", error_codes)
-            return await self.fetch_routes(replace(query, cost_factor_lines=()))
+            return await self.fetch_routes(block_penalised_lines(query))
         if not response.trip.routes and error_codes.isdisjoint(NO_ROUTE_ERROR_CODES):
             logger.warning("Valhalla answered /route with status=%d, codes=%s", status, error_codes)
             raise EngineUnavailableError

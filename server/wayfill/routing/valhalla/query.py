@@ -1,8 +1,11 @@
 """One route request to Valhalla, and its protobuf encoding."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 
+import numpy as np
+
+from wayfill.routing.geometry import compute_bearings
 from wayfill.routing.valhalla import messages_pb2 as messages
 from wayfill.schemas import Language
 
@@ -12,6 +15,7 @@ MAX_STOP_DISTANCE_M = 2000
 # Without a cutoff, a blocked point on a road that the vehicle may not use would block the nearest
 # road that it may use.
 BLOCKED_POINT_CUTOFF_M = 3
+MIN_BLOCKING_COST_FACTOR = 3
 LOCALES: dict[Language, str] = {
     "en": "en-GB",
     "de": "de-DE",
@@ -73,6 +77,19 @@ class EngineQuery:
     blocked_points: frozenset[LngLat] = frozenset()
     blocked_directions: frozenset[BlockedDirection] = frozenset()
     cost_factor_lines: tuple[CostFactorLine, ...] = ()
+
+
+def block_penalised_lines(query: EngineQuery) -> EngineQuery:
+    """Approximate the cost factor lines, for when the engine fails to walk one of them."""
+    blocked_directions = set(query.blocked_directions)
+    for line in query.cost_factor_lines:
+        if line.factor >= MIN_BLOCKING_COST_FACTOR:
+            middle = len(line.coordinates) // 2
+            ends = np.array(line.coordinates[middle - 1 : middle + 1])
+            lng, lat = ends.mean(axis=0).tolist()
+            heading = round(compute_bearings(ends[:1], ends[1:]).item()) % 360
+            blocked_directions.add(BlockedDirection((lng, lat), heading))
+    return replace(query, cost_factor_lines=(), blocked_directions=frozenset(blocked_directions))
 
 
 def encode_query(query: EngineQuery) -> bytes:

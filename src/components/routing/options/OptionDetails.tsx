@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { PlanSection } from '@/components/plans/PlanSection';
+import { OptionTraffic } from '@/components/traffic/OptionTraffic';
 import type { RouteCalculation, RouteOption, RouteRequest } from '@/services/routing';
 import { isMotorised } from '@/store/vehiclesStore';
 
@@ -19,6 +20,7 @@ export function OptionDetails({ option, request, vehicle }: OptionDetailsProps):
   return (
     <>
       <CostBreakdown option={option} />
+      {isMotorised(request.profile.type) && <OptionTraffic option={option} />}
       {vehicle && <LimitWarnings warnings={option.warnings} vehicle={vehicle} />}
       {isMotorised(request.profile.type) && (
         <>

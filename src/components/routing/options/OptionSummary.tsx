@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TrafficBadges } from '@/components/traffic/OptionTraffic';
 import { Badge, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { RouteOption } from '@/services/routing';
@@ -63,6 +64,7 @@ export function OptionSummary({ option }: { option: RouteOption }): ReactNode {
           />
         ))}
         {labels.length === 0 && <Badge label={t('options.alternative')} />}
+        <TrafficBadges option={option} />
         {hasTollToPay && <Badge icon={Coins} color="priceMid" label={tollLabel} />}
         {option.hasFerry && <Badge icon={Ship} color="route" label={t('options.ferry')} />}
         {warnings.length > 0 && (

@@ -6,6 +6,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRouteCalculation } from '@/api/routes';
+import { usePlannedRoute } from '@/components/traffic/OptionTraffic';
 import { Button, goBack, IconButton, SkeletonList, Text } from '@/components/ui';
 import { useStartNavigation } from '@/hooks/useStartNavigation';
 import type { RouteOption, RouteRequest } from '@/services/routing';
@@ -35,6 +36,7 @@ export function RouteOptions({ request }: { request: RouteRequest }): ReactNode 
   const selectedOption = options.find(({ id }) => id === selectedId) ?? options[0];
   const isLandscape = window.width > window.height;
   const { stops } = request;
+  usePlannedRoute(selectedOption, request);
 
   useEffect(() => {
     if (calculation) addRecentRoute(request);

@@ -2,6 +2,7 @@ import type { Feature } from 'geojson';
 import { useMemo, type ReactNode } from 'react';
 
 import { MapCanvas } from '@/components/map/MapCanvas';
+import { useIncidentOverlay, useRouteFlowOverlay } from '@/components/traffic/useTrafficOverlays';
 import type { MapCamera, MapOverlay } from '@/services/mapView';
 import type { RouteOption, Waypoint } from '@/services/routing';
 import { useTheme } from '@/theme';
@@ -64,8 +65,11 @@ export function RouteOptionsMap({
     };
   }, [lines, stops, topInset, bottomInset]);
 
+  const selectedLine = lines.find(({ properties }) => properties.optionId === selectedOption?.id);
+  const flowOverlay = useRouteFlowOverlay(selectedLine, selectedOption?.flow);
+  const incidentOverlay = useIncidentOverlay(selectedOption?.incidents);
+
   const data = useMemo(() => {
-    const selectedLine = lines.find(({ properties }) => properties.optionId === selectedOption?.id);
     const callouts = options.map(({ id, durationS }, index) =>
       createPointFeature(calloutPositions[index]!, {
         optionId: id,
@@ -79,7 +83,7 @@ export function RouteOptionsMap({
       callouts: createFeatureCollection(callouts),
       markers: createFeatureCollection(createMarkerFeatures(stops, selectedOption?.warnings ?? [])),
     };
-  }, [lines, options, calloutPositions, selectedOption, stops]);
+  }, [lines, selectedLine, options, calloutPositions, selectedOption, stops]);
 
   const layers = useMemo(
     () => ({
@@ -94,6 +98,8 @@ export function RouteOptionsMap({
   const overlays: MapOverlay[] = [
     { id: 'route-alternatives', data: data.alternatives, layers: layers.alternatives, onPress },
     { id: 'route-selected', data: data.selected, layers: layers.selected, onPress },
+    flowOverlay,
+    incidentOverlay,
     { id: 'route-durations', data: data.callouts, layers: DURATION_LAYERS, onPress },
     { id: 'route-markers', data: data.markers, layers: layers.markers },
   ];

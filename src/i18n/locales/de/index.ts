@@ -15,4 +15,5 @@ export { default as prices } from './prices.json';
 export { default as routing } from './routing.json';
 export { default as search } from './search.json';
 export { default as settings } from './settings.json';
+export { default as traffic } from './traffic.json';
 export { default as vehicles } from './vehicles.json';
