@@ -86,3 +86,24 @@ test('motorhome warnings and errors', async ({ app, locale }) => {
   await expect(page.getByText(vehicles.defaultHint)).toBeVisible();
   await app.takeScreenshot('vehicles');
 });
+
+test('imperial vehicle values', async ({ app, locale }) => {
+  const { page } = app;
+  const { common, routing, settings, vehicles } = getStrings(locale);
+  await app.open('/settings');
+  await page.getByText(settings.units.title, { exact: true }).click();
+  await page.getByText(settings.units.imperial).click();
+  await app.open('/route', { position: getTownPosition('Überlingen') });
+  await page.getByRole('radio', { name: vehicles.types.MOTORHOME }).click();
+  await page.getByRole('button', { name: routing.planner.addDimensionsHint }).click();
+  await page.getByLabel(vehicles.form.consumption).fill('28');
+  await page.getByLabel(vehicles.form.height, { exact: true }).fill('8');
+  await page.getByLabel(vehicles.form.heightInches).fill('6');
+  await page.getByLabel(vehicles.form.weight, { exact: true }).fill('7700');
+  await app.takeScreenshot('vehicle-form-imperial');
+  await page.getByRole('button', { name: common.actions.save }).click();
+  await chooseStop(page, routing.stops.destination, 'Salem');
+  await calculateRoutes(page, routing.planner.calculate);
+  await page.getByText(routing.warnings.title).scrollIntoViewIfNeeded();
+  await app.takeScreenshot('route-options-imperial');
+});

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.search.conftest import build_address
+
 VADUZ = {"lat": 47.14, "lng": 9.52}
 SCHAAN = {"lat": 47.166, "lng": 9.51}
 
@@ -112,3 +114,28 @@ def test_overlapping_extracts_give_each_result_once(search, import_extract):
 )
 def test_invalid_parameters_are_refused(client, parameters):
     assert client.get("/search", params=parameters).status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_label"),
+    [
+        ("Landstrasse 12, FL-9490 Vaduz, Liechtenstein", "Landstrasse 12, Vaduz"),
+        ("Landstrasse 12, 9494 Schaan, Principality of Liechtenstein", "Landstrasse 12, Schaan"),
+        ("📍 Zürich", "Zürich"),
+        ("12 bis Landstrasse Vaduz", "Landstrasse 12 bis, Vaduz"),
+        ("Montecarlo", "Monte-Carlo"),
+    ],
+)
+def test_pasted_text_and_local_spellings_are_understood(
+    search, import_extract, text, expected_label
+):
+    museum = {"tourism": "museum", "name": "Kunstmuseum Liechtenstein"}
+    import_extract(
+        extra_nodes=[
+            (47.1412, 9.5212, museum | build_address("Landstrasse", "14", "9490", "Vaduz")),
+            (47.1411, 9.5211, build_address("Landstrasse", "12 bis", "9490", "Vaduz")),
+            (43.74, 7.42, {"place": "town", "name": "Monte-Carlo"}),
+        ]
+    )
+
+    assert search(text, **VADUZ)[0]["label"] == expected_label

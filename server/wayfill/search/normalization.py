@@ -51,7 +51,7 @@ def normalize_words(text: str) -> list[str]:
 
 @lru_cache(maxsize=50_000)
 def list_spellings(name: str) -> tuple[tuple[str, ...], ...]:
-    """Return the words of `name` as written, with street types detached, and attached."""
+    """Return the words of `name`: as written, street types detached, attached, and no hyphen."""
     words = normalize_words(name)
     detached: list[str] = []
     attached: list[str] = []
@@ -62,7 +62,8 @@ def list_spellings(name: str) -> tuple[tuple[str, ...], ...]:
             attached[-1] += word
         else:
             attached.append(word)
-    return tuple(dict.fromkeys(map(tuple, (words, detached, attached)))) if words else ()
+    joined = normalize_words(name.replace("-", "")) if name.count("-") == 1 else words
+    return tuple(dict.fromkeys(map(tuple, (words, detached, attached, joined)))) if words else ()
 
 
 def build_number_key(house_number: str) -> str:

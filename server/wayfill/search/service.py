@@ -12,7 +12,12 @@ from wayfill.search.nearby import reverse_geocode
 from wayfill.search.ranking import RankedCandidate, rank_candidates
 from wayfill.search.results import build_coordinates_result, build_result
 from wayfill.search.schemas import SearchQuery, SearchResult
-from wayfill.search.tokens import MIN_CORRECTED_PREFIX_LENGTH, Token, add_corrections, parse_tokens
+from wayfill.search.tokens import (
+    MIN_CORRECTED_PREFIX_LENGTH,
+    add_corrections,
+    count_tokens_before_country,
+    parse_tokens,
+)
 
 MAX_SCORE_GAP = 0.75
 DUPLICATE_DISTANCE_M = 200
@@ -24,8 +29,7 @@ async def search_places(connection: AsyncConnection, query: SearchQuery) -> list
     if position := parse_coordinates(query.q):
         nearest = await reverse_geocode(connection, position)
         return [build_coordinates_result(position, nearest.label if nearest else None, origin)]
-    tokens = parse_tokens(query.q)
-    ranked = await _find_ranked_candidates(connection, tokens, origin) if tokens else []
+    ranked = await _find_ranked_candidates(connection, query.q, origin)
     results = (
         build_result(item.candidate, origin)
         for item in ranked
@@ -35,8 +39,11 @@ async def search_places(connection: AsyncConnection, query: SearchQuery) -> list
 
 
 async def _find_ranked_candidates(
-    connection: AsyncConnection, tokens: list[Token], origin: Position | None
+    connection: AsyncConnection, query_text: str, origin: Position | None
 ) -> list[RankedCandidate]:
+    tokens = parse_tokens(query_text)
+    if not tokens:
+        return []
     candidates = await find_candidates(connection, tokens, origin)
     ranked = rank_candidates(candidates, tokens)
     is_short = sum(len(token.prefix) for token in tokens) < MIN_CORRECTED_PREFIX_LENGTH
@@ -46,10 +53,12 @@ async def _find_ranked_candidates(
     tokens = await add_corrections(connection, tokens)
     if any(token.corrections for token in tokens):
         candidates += await find_candidates(connection, tokens, origin)
-    word_count = sum(not token.is_number for token in tokens)
-    if not candidates and word_count >= MIN_WORD_COUNT_TO_SKIP and len(tokens) > 2:
-        # Pasted addresses carry words that the index lacks, such as the country.
-        candidates = await find_candidates(connection, tokens, origin, may_skip_word=True)
+    address_tokens = tokens[: count_tokens_before_country(query_text)] or tokens
+    if len(address_tokens) < len(tokens):
+        candidates += await find_candidates(connection, address_tokens, origin)
+    word_count = sum(not token.is_number for token in address_tokens)
+    if not candidates and word_count >= MIN_WORD_COUNT_TO_SKIP and len(address_tokens) > 2:
+        candidates = await find_candidates(connection, address_tokens, origin, may_skip_word=True)
     distinct_candidates = {candidate.target_id: candidate for candidate in candidates}
     return rank_candidates(list(distinct_candidates.values()), tokens)
 

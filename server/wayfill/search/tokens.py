@@ -1,5 +1,7 @@
 """The words of a query, and the corrections of their typos."""
 
+import re
+import unicodedata
 from dataclasses import dataclass, replace
 from string import ascii_lowercase
 
@@ -18,6 +20,9 @@ MIN_CORRECTED_LENGTH = 3
 # A shorter prefix with a typo matches too many words to mean any of them.
 MIN_CORRECTED_PREFIX_LENGTH = 5
 MAX_CORRECTED_LENGTH = 30
+NUMBER_SUFFIX_WORDS = ("bis", "ter")
+
+_POSTCODE_COUNTRY_PREFIX = re.compile(r"\b[A-Z]{1,2}-(?=\d{4,5}\b)")
 
 _FIND_KNOWN_EDITS = text("""
     SELECT edit FROM unnest(CAST(:edits AS text[])) AS edit,
@@ -44,13 +49,26 @@ class Token:
 
 def parse_tokens(query_text: str) -> list[Token]:
     words: list[str] = []
-    for word in split_words(query_text):
-        is_number_suffix = len(word) == 1 and word.isalpha() and words and words[-1].isdigit()
-        if is_number_suffix:
+    for word in split_words(_remove_noise(query_text)):
+        is_suffix = (len(word) == 1 and word.isalpha()) or word in NUMBER_SUFFIX_WORDS
+        if is_suffix and words and words[-1].isdigit():
             words[-1] += word
         else:
             words.append(word)
     return [_build_token(word) for word in words[:MAX_TOKEN_COUNT]]
+
+
+def _remove_noise(query_text: str) -> str:
+    """Remove the "CH-" of "CH-8001", and emoji, which would be transliterated to their names."""
+    characters = (" " if unicodedata.category(each) == "So" else each for each in query_text)
+    return _POSTCODE_COUNTRY_PREFIX.sub("", "".join(characters))
+
+
+def count_tokens_before_country(query_text: str) -> int:
+    """Count the tokens before the last part of "street, town, country"; 0 for other text."""
+    head, _, last_part = query_text.rpartition(",")
+    is_postal_address = "," in head and not any(map(str.isdigit, last_part))
+    return len(parse_tokens(head)) if is_postal_address else 0
 
 
 def _build_token(typed: str) -> Token:
