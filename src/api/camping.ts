@@ -15,7 +15,13 @@ export interface CampingFilters {
   facilities: Facility[];
 }
 
-function getFilterQuery({ kind, minRating, facilities }: CampingFilters) {
+interface FilterQuery {
+  kind: CampsiteKind[];
+  minRating?: number;
+  facility: Facility[];
+}
+
+function getFilterQuery({ kind, minRating, facilities }: CampingFilters): FilterQuery {
   return { kind: kind ? [kind] : [], minRating: minRating ?? undefined, facility: facilities };
 }
 
