@@ -66,7 +66,7 @@ function EndDialog({
 function CarGuidance({ guidance }: { guidance: GuidanceState }): ReactNode {
   const { t } = useTranslation(['navigation', 'car', 'common']);
   const controller = useNavigationController();
-  const { isPhone, isLandscape } = useCarMetrics();
+  const { isPhone, isLandscape, guidanceScale } = useCarMetrics();
   const [cameraMode, setCameraMode] = useCameraMode(false);
   const [mapPadding, setMapPadding] = useState(NO_PADDING);
   const [isEnding, setIsEnding] = useState(false);
@@ -105,6 +105,7 @@ function CarGuidance({ guidance }: { guidance: GuidanceState }): ReactNode {
             />
           )
         }
+        columnScale={guidanceScale}
         onMapPaddingChange={setMapPadding}
       >
         {!hasArrived && (

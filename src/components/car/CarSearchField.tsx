@@ -9,7 +9,8 @@ import { Icon } from '@/components/ui';
 import { useIsVehicleStopped } from '@/store/carStore';
 import { fontFamilies, textVariants, useTheme } from '@/theme';
 
-import { CarText } from './CarText';
+import { CarText, MAX_CAR_FONT_SCALE } from './CarText';
+import { useCarMetrics } from './useCarMetrics';
 
 interface CarSearchFieldProps {
   text: string;
@@ -28,6 +29,7 @@ export function CarSearchField({
 }: CarSearchFieldProps): ReactNode {
   const { t } = useTranslation(['car', 'search']);
   const { colors } = useTheme();
+  const { isLandscape } = useCarMetrics();
   const isStopped = useIsVehicleStopped();
   const [shouldFocus, setShouldFocus] = useState(autoFocus);
   if (shouldFocus && !isStopped) setShouldFocus(false);
@@ -46,7 +48,7 @@ export function CarSearchField({
           enterKeyHint="search"
           keyboardAppearance="dark"
           maxLength={MAX_QUERY_LENGTH}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_CAR_FONT_SCALE}
           placeholder={placeholder}
           placeholderTextColor={colors.secondary}
           selectionColor={colors.tint}
@@ -69,9 +71,11 @@ export function CarSearchField({
               {text}
             </CarText>
           ) : null}
-          <CarText variant={text ? 'footnote' : 'body'} color="secondary">
-            {t('keyboardLocked')}
-          </CarText>
+          {(isLandscape || !text) && (
+            <CarText variant={isLandscape && !text ? 'body' : 'footnote'} color="secondary">
+              {t('keyboardLocked')}
+            </CarText>
+          )}
         </View>
       )}
     </View>

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Text } from '@/components/ui';
 
 /** Car mode's type is already large, and its screens must fit without scrolling. */
-const MAX_CAR_FONT_SCALE = 1.3;
+export const MAX_CAR_FONT_SCALE = 1.3;
 
 export function CarText(props: ComponentProps<typeof Text>): ReactNode {
   return <Text maxFontSizeMultiplier={MAX_CAR_FONT_SCALE} {...props} />;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PlaceItem } from '@/api/places';
 import { openCarHome, useCarActions } from '@/car/useCarActions';
 import { useListCenter, useNearbyStations } from '@/car/useNearbyStations';
+import { DemoBadge } from '@/components/places/DemoBadge';
 import { createPlaceTarget } from '@/components/places/placeTarget';
 import type { PlaceCategory } from '@/components/places/types';
 import { formatRadius } from '@/components/places/useRadius';
@@ -115,6 +116,7 @@ function StationResults<Item extends Station>({
           })}
         </CarList>
       )}
+      <DemoBadge />
     </>
   );
 }

@@ -7,17 +7,28 @@ interface SizeClass {
   tilePadding: number;
   tileIconSize: number;
   rowHeight: number;
+  guidanceScale: number;
   titleVariant: TextVariant;
   detailVariant: TextVariant;
 }
 
 const sizeClasses = {
-  phone: {
+  compactPhone: {
     gap: 10,
     tilePadding: 12,
     tileIconSize: 44,
     rowHeight: 80,
+    guidanceScale: 1,
     titleVariant: 'title3',
+    detailVariant: 'footnote',
+  },
+  tallPhone: {
+    gap: 10,
+    tilePadding: 12,
+    tileIconSize: 56,
+    rowHeight: 80,
+    guidanceScale: 1,
+    titleVariant: 'title2',
     detailVariant: 'footnote',
   },
   dashboard: {
@@ -25,6 +36,7 @@ const sizeClasses = {
     tilePadding: 18,
     tileIconSize: 64,
     rowHeight: 80,
+    guidanceScale: 1,
     titleVariant: 'title2',
     detailVariant: 'body',
   },
@@ -32,12 +44,14 @@ const sizeClasses = {
     gap: 14,
     tilePadding: 28,
     tileIconSize: 104,
-    rowHeight: 88,
+    rowHeight: 94,
+    guidanceScale: 1.35,
     titleVariant: 'largeTitle',
     detailVariant: 'title3',
   },
 } satisfies Record<string, SizeClass>;
 
+const MIN_TALL_PHONE_HEIGHT = 820;
 const MIN_DASHBOARD_SIDE = 460;
 const MIN_WIDE_DASHBOARD_SIDE = 680;
 
@@ -53,9 +67,11 @@ export function useCarMetrics(): CarMetrics {
   const isLandscape = width > height;
   const isPhone = shortSide < MIN_DASHBOARD_SIDE;
   const isWide = shortSide >= MIN_WIDE_DASHBOARD_SIDE;
+  const phoneClass =
+    height >= MIN_TALL_PHONE_HEIGHT ? sizeClasses.tallPhone : sizeClasses.compactPhone;
   const dashboardClass = isWide ? sizeClasses.wideDashboard : sizeClasses.dashboard;
   return {
-    ...(isPhone ? sizeClasses.phone : dashboardClass),
+    ...(isPhone ? phoneClass : dashboardClass),
     isLandscape,
     isPhone,
     listColumnCount: isWide && isLandscape ? 2 : 1,

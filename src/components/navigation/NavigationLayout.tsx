@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapPadding } from '@/services/mapView';
@@ -11,6 +11,8 @@ interface NavigationLayoutProps {
   map?: ReactNode;
   banner: ReactNode;
   panel: ReactNode;
+  /** Enlarges the landscape column, for a display that is read from further away. */
+  columnScale?: number;
   /** Floats over the part of the map that the banner and the panel leave free. */
   children?: ReactNode;
   /** Reports the distance of that free part from each edge of the screen. */
@@ -22,12 +24,21 @@ export function NavigationLayout({
   map,
   banner,
   panel,
+  columnScale = 1,
   children,
   onMapPaddingChange,
 }: NavigationLayoutProps): ReactNode {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = window.width > window.height;
+  const columnWidth = Math.min(MAX_COLUMN_WIDTH, window.width * 0.44);
+  const columnStyle: ViewStyle = {
+    width: columnWidth,
+    height: `${100 / columnScale}%`,
+    marginRight: columnWidth * (columnScale - 1),
+    transform: [{ scale: columnScale }],
+    transformOrigin: 'left top',
+  };
 
   return (
     <View className="flex-1 bg-field">
@@ -45,9 +56,7 @@ export function NavigationLayout({
         <View
           className="justify-between gap-2"
           pointerEvents="box-none"
-          style={
-            isLandscape ? { width: Math.min(MAX_COLUMN_WIDTH, window.width * 0.44) } : undefined
-          }
+          style={isLandscape ? columnStyle : undefined}
         >
           {banner}
           {isLandscape && panel}

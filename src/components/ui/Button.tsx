@@ -19,7 +19,7 @@ const variants = {
 const sizes = {
   small: { box: 'min-h-11 px-3', text: 'footnote', iconSize: 18 },
   medium: { box: 'min-h-[50px] px-4', text: 'headline', iconSize: 20 },
-  large: { box: 'min-h-[72px] min-w-[72px] px-6', text: 'title3', iconSize: 28 },
+  large: { box: 'min-h-[72px] px-6', text: 'title3', iconSize: 28 },
 } as const;
 
 interface ButtonProps extends Omit<PressableProps, 'children' | 'style'> {

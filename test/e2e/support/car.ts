@@ -49,6 +49,10 @@ function findLayoutFaults(minSize: number): string[] {
 export async function expectDashboardLayout(page: Page): Promise<void> {
   for (const [name, viewport] of Object.entries(CAR_VIEWPORTS)) {
     await page.setViewportSize(viewport);
+    // The resize event fires in the next frame, and React renders its result by the one after.
+    await page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
     await expect
       .poll(() => page.evaluate(findLayoutFaults, MIN_TARGET_SIZE), {
         message: `layout at ${name}`,
