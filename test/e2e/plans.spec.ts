@@ -25,7 +25,7 @@ test('a low tank gives a fuel plan, and one tap adds its stop', async ({ app }) 
   await expect(page.getByText('The stop is on your route')).toBeVisible();
 });
 
-test('a low battery gives a charging plan, and an unreachable level names the gap', async ({
+test('a low battery gives a charging plan, and a charger out of reach names the gap', async ({
   app,
 }) => {
   const { page } = app;
@@ -35,8 +35,9 @@ test('a low battery gives a charging plan, and an unreachable level names the ga
   await calculateRoutes(page);
   await setUpVehicle(page, 'charging');
 
-  await moveSlider(page, 'Battery now', -10);
+  await moveSlider(page, 'Battery now', -6);
   await expect(answer).toHaveText(/Charge for \d+\smin at .+ after/);
+  await expect(answer).not.toHaveAttribute('aria-busy', 'true');
   const newRoute = waitForRoute(page);
   await page.getByRole('button', { name: 'Add this stop' }).click();
   expect((await newRoute).stops).toHaveLength(3);
@@ -44,7 +45,7 @@ test('a low battery gives a charging plan, and an unreachable level names the ga
 
   await app.open('/route', { position: getTownPosition('Schwarzenberg') });
   await calculateRoutes(page);
-  await moveSlider(page, 'Battery now', -3);
+  await moveSlider(page, 'Battery now', -7);
   await expect(answer).toHaveText(/Your charge lasts .+ of the .+ from the start to/);
 });
 

@@ -25,9 +25,9 @@ test('fuel and charging plans', async ({ app, locale }) => {
   await scrollToPlan(page, plans.fuel.title);
   await app.takeScreenshot('plan-no-stop');
 
-  await moveSlider(page, plans.fuel.level, -6);
+  await moveSlider(page, plans.fuel.level, -7);
   await press(plans.adjust);
-  await moveSlider(page, plans.settings.arrival, 12);
+  await moveSlider(page, plans.settings.arrival, 8);
   await app.takeScreenshot('plan-settings');
   await press(common.actions.done);
   await scrollToPlan(page, plans.fuel.title);
@@ -39,20 +39,20 @@ test('fuel and charging plans', async ({ app, locale }) => {
   await app.open('/vehicles/planned');
   await page.getByRole('radio', { name: vehicles.electric }).click();
   await page.getByLabel(vehicles.form.consumption).fill('18');
-  await page.getByLabel(vehicles.form.battery).fill('40');
+  await page.getByLabel(vehicles.form.battery).fill('20');
   await page.getByLabel(vehicles.form.chargingPower).fill('100');
   await app.takeScreenshot('vehicle-form-electric');
   await press(common.actions.save);
   await app.open('/route', START);
   await calculateRoutes(page, routing.planner.calculate);
-  await moveSlider(page, plans.charging.level, -10);
+  await moveSlider(page, plans.charging.level, -8);
   await scrollToPlan(page, plans.charging.title);
   await expandAnswer();
   await app.takeScreenshot('plan-charging');
 
   await app.open('/route', { position: getTownPosition('Schwarzenberg') });
   await calculateRoutes(page, routing.planner.calculate);
-  await moveSlider(page, plans.charging.level, -3);
+  await moveSlider(page, plans.charging.level, -5);
   await scrollToPlan(page, plans.charging.title);
   await expandAnswer();
   await app.takeScreenshot('plan-gap');

@@ -50,7 +50,7 @@ export function FuelPlanPanel(route: PlannedRoute): ReactNode {
         <PlanTotals
           rows={[
             { label: t('fuel.planCost'), value: formatMoney(cost) },
-            ...(baselineCost === null
+            ...(baselineCost === null || baselineCost === cost
               ? []
               : [
                   {

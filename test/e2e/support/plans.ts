@@ -16,7 +16,7 @@ export async function setUpVehicle(
   } else {
     await page.getByRole('radio', { name: vehicles.electric }).click();
     await page.getByLabel(vehicles.form.consumption).fill('18');
-    await page.getByLabel(vehicles.form.battery).fill('40');
+    await page.getByLabel(vehicles.form.battery).fill('20');
     await page.getByLabel(vehicles.form.chargingPower).fill('100');
   }
   await page.getByRole('button', { name: common.actions.save }).last().click();
