@@ -1,7 +1,7 @@
 import { expect, getTownPosition, test } from './support';
 import { navigateToPlace, waitForRoute } from './support/navigation';
 import { calculateRoutes, chooseStop } from './support/planner';
-import { moveSlider, setUpVehicle } from './support/plans';
+import { chooseUnavailablePlug, moveSlider, setUpVehicle } from './support/plans';
 
 const START = { position: getTownPosition('Wangen im Allgäu') };
 
@@ -25,7 +25,7 @@ test('a low tank gives a fuel plan, and one tap adds its stop', async ({ app }) 
   await expect(page.getByText('The stop is on your route')).toBeVisible();
 });
 
-test('a low battery gives a charging plan, and a charger out of reach names the gap', async ({
+test('a low battery gives a charging plan, and a plug without chargers names the gap', async ({
   app,
 }) => {
   const { page } = app;
@@ -43,10 +43,13 @@ test('a low battery gives a charging plan, and a charger out of reach names the 
   expect((await newRoute).stops).toHaveLength(3);
   await expect(page.getByText('The stop is on your route')).toBeVisible();
 
-  await app.open('/route', { position: getTownPosition('Schwarzenberg') });
+  await app.open('/vehicles/planned');
+  await chooseUnavailablePlug(page);
+  await app.open('/route', START);
   await calculateRoutes(page);
-  await moveSlider(page, 'Battery now', -7);
-  await expect(answer).toHaveText(/Your charge lasts .+ of the .+ from the start to/);
+  await expect(answer).toHaveText(
+    /Your charge lasts .+ of the .+ from the start to your destination/,
+  );
 });
 
 test('navigation shows the best-value stations ahead, and a tap adds one', async ({ app }) => {

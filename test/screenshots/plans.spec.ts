@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, getTownPosition, test } from '../e2e/support';
 import { navigateToPlace } from '../e2e/support/navigation';
 import { calculateRoutes, chooseStop } from '../e2e/support/planner';
-import { moveSlider, setUpVehicle } from '../e2e/support/plans';
+import { chooseUnavailablePlug, moveSlider, setUpVehicle } from '../e2e/support/plans';
 import { getStrings } from './strings';
 
 const START = { position: getTownPosition('Wangen im Allgäu') };
@@ -50,9 +50,10 @@ test('fuel and charging plans', async ({ app, locale }) => {
   await expandAnswer();
   await app.takeScreenshot('plan-charging');
 
-  await app.open('/route', { position: getTownPosition('Schwarzenberg') });
+  await app.open('/vehicles/planned');
+  await chooseUnavailablePlug(page, locale);
+  await app.open('/route', START);
   await calculateRoutes(page, routing.planner.calculate);
-  await moveSlider(page, plans.charging.level, -5);
   await scrollToPlan(page, plans.charging.title);
   await expandAnswer();
   await app.takeScreenshot('plan-gap');

@@ -40,7 +40,9 @@ def get_point_at(route, distance_m):
 
 
 async def test_station_on_the_route_has_no_detour(engine_client):
-    trip = build_trip(landmarks.SWISS_VIGNETTE_TRIP.start, landmarks.SWISS_VIGNETTE_TRIP.destination)
+    trip = build_trip(
+        landmarks.SWISS_VIGNETTE_TRIP.start, landmarks.SWISS_VIGNETTE_TRIP.destination
+    )
 
     detour = await measure_detour(
         engine_client, trip, lambda route: get_point_at(route, 15_000), 15_000

@@ -28,3 +28,10 @@ export async function moveSlider(page: Page, label: string, stepCount: number): 
   const button = stepCount < 0 ? buttons.first() : buttons.last();
   for (let step = 0; step < Math.abs(stepCount); step++) await button.click();
 }
+
+/** In the vehicle form: saves a plug that no charger of the demo region has. */
+export async function chooseUnavailablePlug(page: Page, locale?: string): Promise<void> {
+  const { chargers, common } = getStrings(locale);
+  await page.getByRole('radio', { name: chargers.plugs.TYPE_1 }).click();
+  await page.getByRole('button', { name: common.actions.save }).last().click();
+}
