@@ -15,9 +15,9 @@ test('a low tank gives a fuel plan, and one tap adds its stop', async ({ app }) 
   await expect(answer).toHaveText(/No stop needed: you arrive with 4\d%/);
 
   await moveSlider(page, 'In the tank now', -7);
-  await expect(answer).toHaveText(/Buy [\d.]+\sl at .+ after .+ €\d/);
+  await expect(answer).toHaveText(/Buy [\d.]+\slitres? at .+ after .+ €\d/);
   await answer.getByRole('button').click();
-  await expect(page.getByTestId('plan-stop')).toHaveText(/l × €\d\.\d{3}.*1\d% → 1\d%/);
+  await expect(page.getByTestId('plan-stop')).toHaveText(/litres? × €\d\.\d{3}.*1\d% → 1\d%/);
   const newRoute = waitForRoute(page);
   await page.getByRole('button', { name: 'Add this stop' }).click();
 

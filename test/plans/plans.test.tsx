@@ -55,7 +55,7 @@ test('the answer is one sentence, and a press shows what the saving is compared 
   await renderPlan(createPlanApi());
   expect(screen.queryByText('Filling up at the reserve (Rasthof)')).toBeNull();
 
-  await press('button', /Buy 20\sl at Seetank after 12\skm and save €3\.20\./);
+  await press('button', /Buy 20\slitres at Seetank after 12\skm and save €3\.20\./);
 
   expect(screen.getByText('Filling up at the reserve (Rasthof)')).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test('the answer is one sentence, and a press shows what the saving is compared 
 test('a plan that pays more than the baseline claims no saving', async () => {
   await renderPlan(createPlanApi({ saving: -0.4 }));
 
-  expect(screen.getByText('Buy 20 l at Seetank after 12 km for €32.00.')).toBeOnTheScreen();
+  expect(screen.getByText('Buy 20 litres at Seetank after 12 km for €32.00.')).toBeOnTheScreen();
 });
 
 test('the stops are inserted into their legs in order, and Undo removes them all', async () => {

@@ -102,7 +102,7 @@ export function PlanPanel<Plan extends FuelPlan | ChargingPlan>({
           label={t('adjust')}
           variant="neutral"
           size="small"
-          className={stops.length > 0 ? '' : 'grow'}
+          className="grow"
           onPress={() => setIsSheetOpen(true)}
         />
         {newStops.length > 0 && (

@@ -1,5 +1,4 @@
 import type { Schemas } from '@/api/client';
-import { formatMeasure, getTankUnit } from '@/components/vehicles/vehicleUnits';
 import { i18n } from '@/i18n';
 import type { VehicleProfile } from '@/services/routing';
 import type { PlanKind } from '@/store/planSettingsStore';
@@ -20,14 +19,15 @@ export function formatPercent(percent: number): string {
   return i18n.t('plans:percent', { percent });
 }
 
-/** In the unit of the pump, whatever units the driver uses for distances. */
+/** In the unit of the pump. Litres are spelled out, because "21 l" looks like 211. */
 export function formatFuelAmount(
   amount: number,
   fuelType: VehicleProfile['fuelType'],
   formatters: Formatters,
 ): string {
-  const unit = { ...getTankUnit(fuelType, 'metric'), fractionDigits: 1 };
-  return formatMeasure(amount, unit, formatters);
+  const value = formatters.formatNumber(amount);
+  const count = Math.round(amount * 10) / 10;
+  return fuelType === 'CNG' ? `${value}\u00A0kg` : i18n.t('plans:litres', { count, value });
 }
 
 export function describeDetour(detourS: number, { formatDuration }: Formatters): string {
