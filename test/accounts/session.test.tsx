@@ -54,6 +54,12 @@ test('a wrong code is reported beside the field', async () => {
   expect(screen.getByText(/That code isn’t right/)).toBeOnTheScreen();
 });
 
+test('a wrong code leaves the field empty for the next one', async () => {
+  await signIn(EMAIL, '000000');
+
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+});
+
 test('declined guest favourites are not uploaded and return at sign-out', async () => {
   await starPlace();
   await signIn();

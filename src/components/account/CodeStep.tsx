@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { startSession } from '@/account/session';
 import { api, readData } from '@/api/client';
+import { ApiError } from '@/api/errors';
 import { Button, Screen, showErrorToast, showToast, TextField } from '@/components/ui';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { getErrorMessage } from '@/i18n/errorMessages';
@@ -44,6 +45,10 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
       const session = await readData(api.POST('/auth/verify', { body: { email, code } }));
       await startSession(tokenStorage, session);
     },
+    onError(error) {
+      // A full field would ignore the next code, because paste and autofill append to it.
+      if (error instanceof ApiError && error.code.startsWith('CODE_')) setCode('');
+    },
   });
 
   useAndroidBack(onChangeEmail);
@@ -64,7 +69,8 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     resend.mutate(email, {
       onError: showErrorToast,
       onSuccess() {
-        changeCode('');
+        setCode('');
+        verification.reset();
         showToast(t('signIn.codeResent'));
       },
     });
