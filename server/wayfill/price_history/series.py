@@ -44,7 +44,8 @@ def compute_interval_means(
 
     def integrate(values: NDArray[np.float64]) -> NDArray[np.float64]:
         cumulative = np.concatenate([[0], np.cumsum(values * np.diff(boundaries))])
-        return np.diff(np.interp(edges, boundaries, cumulative))
+        at_edges: NDArray[np.float64] = np.interp(edges, boundaries, cumulative)
+        return np.diff(at_edges)
 
     known_s = integrate(np.isfinite(prices).astype(np.float64))
     is_complete = (known_s > 0) & np.isclose(known_s, np.diff(edges))
