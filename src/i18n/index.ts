@@ -23,10 +23,14 @@ export function getLanguage(): Language {
   return deviceLanguages.find(isSupportedLanguage) ?? 'en';
 }
 
-/** The BCP 47 tag for number and date formats: `language` in the device's regional variant. */
+/**
+ * The BCP 47 tag for formats and speech: `language` in the device's regional variant. Without one,
+ * Portuguese is `pt-PT`, because the bare tag `pt` resolves to Brazilian Portuguese.
+ */
 export function getLocale(language: string): string {
   return (
-    getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language
+    getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ??
+    (language === 'pt' ? 'pt-PT' : language)
   );
 }
 

@@ -34,13 +34,17 @@ describe.each(Object.keys(resources))('%s', (language) => {
     expect(getPlaceholdersByKey(language)).toEqual(getPlaceholdersByKey('en'));
   });
 
-  test('has a singular for every plural', () => {
+  // i18next falls back to English, not to `other`, when the form of a category is missing.
+  test('has every CLDR plural category for every plural', () => {
+    const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
     const keys = strings.map(([key]) => key);
-    const singularKeys = keys
+    const expectedKeys = keys
       .filter((key) => key.endsWith('_other'))
-      .map((key) => key.replace(PLURAL_SUFFIX, '_one'));
+      .flatMap((key) =>
+        pluralCategories.map((category) => key.replace(PLURAL_SUFFIX, `_${category}`)),
+      );
 
-    expect(keys).toEqual(expect.arrayContaining(singularKeys));
+    expect(keys).toEqual(expect.arrayContaining(expectedKeys));
   });
 
   test('has no empty string', () => {
