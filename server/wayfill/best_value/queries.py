@@ -17,6 +17,7 @@ from wayfill.fuel.queries import (
     RESOLVED_STATION_ID,
     STATION_COLUMNS,
 )
+from wayfill.routing.energy import compute_rated_amount
 from wayfill.schemas import Position
 
 MAX_CANDIDATE_COUNT = 200
@@ -52,7 +53,8 @@ async def find_cheapest_candidates(
 ) -> Sequence[RowMapping]:
     parameters = build_parameters(query, query.radius_km * 1000, now)
     parameters |= await build_filter_parameters(connection, query, now, IS_IN_RADIUS, parameters)
-    min_amount = query.fill_amount + DISTANCE_M * (2 * query.consumption_per100 / 100_000)
+    amount_per_m = compute_rated_amount(1, query.consumption_per100)
+    min_amount = query.fill_amount + DISTANCE_M * (2 * amount_per_m)
     statement = (
         select_offers(query)
         .where(*get_filter_conditions(parameters))

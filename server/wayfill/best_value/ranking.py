@@ -1,9 +1,11 @@
-"""Ranks stations by a cost that depends on the road detour, measuring few detours."""
+"""Ranks nearby stations by the cost of a fill-up and of the drive there and back."""
 
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass, replace
 
 from wayfill.best_value.schemas import FillUp, FillUpCost
+from wayfill.best_value.selection import select_lowest
+from wayfill.routing.energy import compute_rated_amount
 
 MEASUREMENT_BATCH_SIZE = 25
 
@@ -25,7 +27,8 @@ type MeasureDetours = Callable[[Sequence[Offer]], Awaitable[list[float | None]]]
 
 def compute_cost(offer: Offer, fill_up: FillUp) -> FillUpCost:
     fuel_cost = round(offer.price * fill_up.fill_amount, 2)
-    detour_cost = round(offer.price * offer.detour_m / 100_000 * fill_up.consumption_per100, 2)
+    detour_amount = compute_rated_amount(offer.detour_m, fill_up.consumption_per100)
+    detour_cost = round(offer.price * detour_amount, 2)
     return FillUpCost(
         price_per_unit=offer.price,
         fuel_cost=fuel_cost,
@@ -58,20 +61,17 @@ async def select_best_offers(
 ) -> list[Offer]:
     """Return the `count` reachable offers with the lowest keys above `after`, with road detours.
 
-    `get_key` must not decrease as the detour grows. An unmeasured offer's key is then a lower
-    bound, and measuring stops when no remaining offer can enter the result.
+    `get_key` must not decrease as the detour grows.
     """
-    remaining = sorted(offers, key=get_key)
-    best: list[Offer] = []
-    while remaining and (len(best) < count or get_key(remaining[0]) < get_key(best[-1])):
-        batch_size = min(MEASUREMENT_BATCH_SIZE, count + 3)
-        batch, remaining = remaining[:batch_size], remaining[batch_size:]
+
+    async def measure_batch(batch: Sequence[Offer]) -> list[Offer]:
         measured = [
             # Snapping to roads can make a measured detour shorter than the straight line.
             replace(offer, detour_m=max(detour_m, offer.detour_m))
             for offer, detour_m in zip(batch, await measure_detours(batch), strict=True)
             if detour_m is not None
         ]
-        best += [offer for offer in measured if after is None or get_key(offer) > after]
-        best = sorted(best, key=get_key)[:count]
-    return best
+        return [offer for offer in measured if after is None or get_key(offer) > after]
+
+    batch_size = min(MEASUREMENT_BATCH_SIZE, count + 3)
+    return await select_lowest(offers, count, get_key, measure_batch, batch_size)

@@ -7,10 +7,10 @@ from math import ceil, floor
 import numpy as np
 
 from wayfill.plans.optimizer import Problem
+from wayfill.routing.energy import compute_rated_amount
 from wayfill.routing.geometry import FloatArray
 from wayfill.routing.route import Route
 
-METRES_PER_100_KM = 100_000
 ROUNDING_ERROR_UNITS = 1e-6
 
 
@@ -45,7 +45,7 @@ class Gauge:
 
     @cached_property
     def units_per_metre(self) -> float:
-        return self.consumption_per_100 / METRES_PER_100_KM / self.capacity * self.unit_count
+        return compute_rated_amount(1, self.consumption_per_100) / self.capacity * self.unit_count
 
     @cached_property
     def positions(self) -> FloatArray:

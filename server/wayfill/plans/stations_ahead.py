@@ -4,12 +4,14 @@ import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 
+from wayfill.best_value.selection import SortKey, select_lowest
 from wayfill.plans.candidates import Candidate, FuelOffer
 from wayfill.plans.detours import Detour, MeasureDetour, compute_detour_bound
 from wayfill.plans.fuel_prices import TIME_COST_PER_S, compute_ranking_price, describe_purchase
-from wayfill.plans.gauge import METRES_PER_100_KM
 from wayfill.plans.schemas import StationAhead, StationsAhead
+from wayfill.routing.energy import compute_rated_amount
 
 HORIZON_M = 50_000
 RESULT_COUNT = 3
@@ -27,7 +29,7 @@ class FillUp:
     now: datetime
 
     def compute_detour_amount(self, detour: Detour) -> float:
-        return detour.distance_m * self.consumption_per_100 / METRES_PER_100_KM
+        return compute_rated_amount(detour.distance_m, self.consumption_per_100)
 
     def compute_ranking_cost(self, candidate: Candidate[FuelOffer], detour: Detour) -> float:
         amount = self.amount + self.compute_detour_amount(detour)
@@ -51,42 +53,59 @@ class FillUp:
         )
 
 
+@dataclass(frozen=True)
+class Stop:
+    candidate: Candidate[FuelOffer]
+    detour: Detour
+    """The lower bound until it has been measured."""
+
+
 async def rank_stations_ahead(
     candidates: Sequence[Candidate[FuelOffer]], fill_up: FillUp, measure_detour: MeasureDetour
 ) -> StationsAhead:
-    """Measure in the order of the lower bounds, until the best stations are all measured."""
-    costs = {
-        candidate: fill_up.compute_ranking_cost(candidate, bound)
+    """Select the best stations, and the next one along the route as the reference for savings."""
+    bounds = [
+        Stop(candidate, bound)
         for candidate in candidates
         if 0 < candidate.distance_along_m - fill_up.progress_m <= HORIZON_M
         and not candidate.is_route_stop
         and fill_up.is_open(candidate, bound := compute_detour_bound(candidate))
-    }
-    detours: dict[Candidate[FuelOffer], Detour] = {}
-    measurement_count = 0
-    while costs and measurement_count < MAX_MEASUREMENT_COUNT:
-        # The first station along the route is the reference for the savings.
-        needed = {next(iter(costs)), *sorted(costs, key=costs.__getitem__)[:RESULT_COUNT]}
-        batch = list(needed - detours.keys())
-        if not batch:
-            break
-        measurement_count += len(batch)
-        measurements = await asyncio.gather(*map(measure_detour, batch))
-        for candidate, detour in zip(batch, measurements, strict=True):
-            if detour and fill_up.is_open(candidate, detour):
-                detours[candidate] = detour
-                counted_detour = detour.raise_to(compute_detour_bound(candidate))
-                costs[candidate] = fill_up.compute_ranking_cost(candidate, counted_detour)
-            else:
-                del costs[candidate]
+    ]
 
-    measured = [candidate for candidate in costs if candidate in detours]
-    if not measured:
+    @cache
+    def start_measurement(candidate: Candidate[FuelOffer]) -> asyncio.Future[Detour | None]:
+        return asyncio.ensure_future(measure_detour(candidate))
+
+    async def measure_batch(batch: Sequence[Stop]) -> list[Stop]:
+        detours = await asyncio.gather(*(start_measurement(stop.candidate) for stop in batch))
+        return [
+            Stop(stop.candidate, detour)
+            for stop, detour in zip(batch, detours, strict=True)
+            if detour and fill_up.is_open(stop.candidate, detour)
+        ]
+
+    def get_cost_key(stop: Stop) -> SortKey:
+        detour = stop.detour.raise_to(compute_detour_bound(stop.candidate))
+        cost = fill_up.compute_ranking_cost(stop.candidate, detour)
+        return (cost, stop.candidate.station.id)
+
+    def get_position_key(stop: Stop) -> SortKey:
+        return (stop.candidate.distance_along_m, stop.candidate.station.id)
+
+    best_stops, next_stops = await asyncio.gather(
+        select_lowest(
+            bounds, RESULT_COUNT, get_cost_key, measure_batch, RESULT_COUNT, MAX_MEASUREMENT_COUNT
+        ),
+        select_lowest(bounds, 1, get_position_key, measure_batch, 1, MAX_MEASUREMENT_COUNT),
+    )
+    measured_stops = {*best_stops, *next_stops}
+    if not measured_stops:
         return StationsAhead(items=[], next_station=None, horizon_m=HORIZON_M)
-    reference = fill_up.describe_station(measured[0], detours[measured[0]])
+    next_stop = min(measured_stops, key=get_position_key)
+    reference = fill_up.describe_station(next_stop.candidate, next_stop.detour)
     items = [
-        fill_up.describe_station(candidate, detours[candidate])
-        for candidate in sorted(measured, key=costs.__getitem__)[:RESULT_COUNT]
+        fill_up.describe_station(stop.candidate, stop.detour)
+        for stop in sorted(measured_stops, key=get_cost_key)[:RESULT_COUNT]
     ]
     for item in items:
         item.saving = round(

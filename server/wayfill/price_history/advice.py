@@ -16,6 +16,7 @@ from wayfill.price_history.schemas import (
     PriceStep,
 )
 from wayfill.price_history.series import compute_interval_means
+from wayfill.routing.geometry import FloatArray
 
 MIN_DAY_COUNT = 7
 MIN_WEEK_COUNT = 4
@@ -26,7 +27,6 @@ MIN_SAVING_EUR = 0.005
 MIN_CONSISTENCY = 0.7
 MIN_SAMPLE_SAVING_EUR = 0.001
 
-type FloatArray = NDArray[np.float64]
 type OpenHours = NDArray[np.bool_]
 """Whether the station is open, by weekday (Monday first) and hour."""
 

@@ -57,3 +57,8 @@ def compute_segment_energies(route: Route, profile: VehicleProfile) -> FloatArra
     factors = get_energy_model(profile).compute_factors(speeds_kmh)
     # A ship's speed says nothing about the vehicle on it, and its crossing is not free of energy.
     return route.segment_lengths_m * np.where(route.ferry_mask, 1, factors)
+
+
+def compute_rated_amount(distance_m: float, consumption_per_100: float) -> float:
+    """Return the litres, kilograms or kWh that `distance_m` takes at the rated consumption."""
+    return distance_m / 100_000 * consumption_per_100

@@ -7,6 +7,7 @@ from statistics import fmean
 from typing import Literal
 
 from wayfill.fuel.enums import FuelType
+from wayfill.routing.energy import compute_rated_amount
 from wayfill.routing.schemas.request import RouteCalculationRequest, VehicleProfile
 from wayfill.routing.schemas.response import EnergyCostGap, EnergyEstimate, PriceBasis
 from wayfill.routing.station_queries import FuelRow
@@ -54,7 +55,9 @@ def estimate_energy(
 ) -> EnergyEstimate:
     consumption = profile.consumption_per_100
     return EnergyEstimate(
-        amount=None if consumption is None else round(distance_m / 100_000 * consumption, 3),
+        amount=None
+        if consumption is None
+        else round(compute_rated_amount(distance_m, consumption), 3),
         unit=get_energy_unit(profile),
         price_per_unit=unit_price.price if unit_price else None,
         price_basis=unit_price.basis if unit_price else None,
