@@ -4,6 +4,7 @@ import type { FuelPlan } from '@/api/plans';
 import { buildRouteRequest } from '@/components/routing/routeRequest';
 import type { VehicleProfile, Waypoint } from '@/services/routing';
 import { loadDraft, useRouteDraftStore } from '@/store/routeDraftStore';
+import { useSettingsStore } from '@/store/settingsStore';
 
 import { createErrorResponse, FakeApi } from '../fakes/fakeApi';
 import { createCalculation, createFakeRouting } from '../fakes/fakeRouting';
@@ -64,6 +65,21 @@ test('a plan that pays more than the baseline claims no saving', async () => {
   await renderPlan(createPlanApi({ saving: -0.4 }));
 
   expect(screen.getByText('Buy 20 litres at Seetank after 12 km for €32.00.')).toBeOnTheScreen();
+});
+
+test('a plan that buys at a stale price claims no saving', async () => {
+  await renderPlan(createPlanApi({ stops: [{ ...createStop('Seetank'), isPriceStale: true }] }));
+
+  expect(screen.getByText('Buy 20 litres at Seetank after 12 km for €32.00.')).toBeOnTheScreen();
+});
+
+test('imperial units give miles, and the amount stays in the unit of the pump', async () => {
+  useSettingsStore.setState({ units: 'imperial' });
+  await renderPlan(createPlanApi());
+
+  expect(
+    screen.getByText('Buy 20 litres at Seetank after 7.5 mi and save €3.20.'),
+  ).toBeOnTheScreen();
 });
 
 test('the stops are inserted into their legs in order, and Undo removes them all', async () => {

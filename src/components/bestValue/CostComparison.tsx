@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FillUp, FillUpCost, ValueComparison } from '@/api/bestValue';
+import { formatFuelAmount } from '@/components/plans/planText';
 import { Text } from '@/components/ui';
 import { formatMeasure, getConsumptionUnit } from '@/components/vehicles/vehicleUnits';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -37,16 +38,15 @@ interface CostComparisonProps {
 export function CostComparison({ comparison, fillUp }: CostComparisonProps): ReactNode {
   const { t } = useTranslation('prices');
   const formatters = useFormatters();
-  const { formatDistance, formatMoney, formatNumber, units } = formatters;
+  const { formatDistance, formatMoney, units } = formatters;
   const consumptionUnit = getConsumptionUnit(fillUp.fuelType, units);
-  // The amount stays in the unit of the pump price.
-  const unit = fillUp.fuelType === 'CNG' ? 'kg' : 'l';
+  const amount = formatFuelAmount(fillUp.fillAmount, fillUp.fuelType, formatters);
 
   const renderCost = (title: string, cost: FillUpCost) => (
     <View className="gap-1">
       <CostLine label={title} amountEur={cost.totalCost} isTotal />
       <CostLine
-        label={`${formatNumber(fillUp.fillAmount)} ${unit} × ${formatMoney(cost.pricePerUnit, 3)}`}
+        label={`${amount} × ${formatMoney(cost.pricePerUnit, 3)}`}
         amountEur={cost.fuelCost}
       />
       <CostLine

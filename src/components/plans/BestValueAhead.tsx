@@ -14,7 +14,7 @@ import type { RoutePreferences } from '@/store/navigationStore';
 import { estimateFillUp } from '@/store/useFillUp';
 
 import { PlanLoading } from './PlanLoading';
-import { describeDetour, formatFuelAmount, getStationName, MIN_NOTED_SAVING } from './planText';
+import { canClaimSaving, describeDetour, formatFuelAmount, getStationName } from './planText';
 import { PlanTotals } from './PlanTotals';
 
 interface StationAheadRowProps {
@@ -92,7 +92,7 @@ export function BestValueAhead({
   const compared = stations.some(({ id }) => id === nextStation.id)
     ? stations
     : [...stations, nextStation];
-  const isSaving = best.saving >= MIN_NOTED_SAVING;
+  const isSaving = canClaimSaving(best.saving, [best]);
   return (
     <Section title={t('ahead.title')}>
       <Insight

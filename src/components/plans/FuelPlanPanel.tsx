@@ -7,7 +7,7 @@ import { usePlanSettingsStore } from '@/store/planSettingsStore';
 
 import { PlanPanel } from './PlanPanel';
 import { PlanStopRow } from './PlanStopRow';
-import { formatFuelAmount, formatPercent, getStationName, MIN_NOTED_SAVING } from './planText';
+import { canClaimSaving, formatFuelAmount, formatPercent, getStationName } from './planText';
 import { PlanTotals } from './PlanTotals';
 
 export function FuelPlanPanel(route: PlannedRoute): ReactNode {
@@ -21,7 +21,7 @@ export function FuelPlanPanel(route: PlannedRoute): ReactNode {
 
   function summarize({ stops, cost, saving }: FuelPlan): string {
     const stop = stops[0]!;
-    const isSaving = saving !== null && saving >= MIN_NOTED_SAVING;
+    const isSaving = saving !== null && canClaimSaving(saving, stops);
     return t(isSaving ? 'fuel.saves' : 'fuel.costs', {
       count: stops.length,
       amount: formatAmount(stop.amount),

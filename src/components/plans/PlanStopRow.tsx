@@ -58,7 +58,7 @@ export function PlanStopRow({ stop, figure, purchase }: PlanStopRowProps): React
       }
     >
       <View className="flex-row justify-between gap-3">
-        <Text variant="footnote" weight="semibold" className="shrink">
+        <Text variant="footnote" weight="semibold" className="flex-1">
           {label}
         </Text>
         <Text variant="footnote" weight="semibold" tabular>

@@ -5,8 +5,13 @@ import type { PlanKind } from '@/store/planSettingsStore';
 import type { Formatters } from '@/utils/formatters';
 
 /** A smaller saving is within the rounding of the amounts. */
-export const MIN_NOTED_SAVING = 0.1;
+const MIN_NOTED_SAVING = 0.1;
 const MIN_NOTED_DETOUR_S = 30;
+
+/** A stale price may have risen, so no saving is claimed for a purchase at one. */
+export function canClaimSaving(saving: number, purchases: { isPriceStale: boolean }[]): boolean {
+  return saving >= MIN_NOTED_SAVING && !purchases.some(({ isPriceStale }) => isPriceStale);
+}
 
 export function getStationName({
   name,
