@@ -9,6 +9,7 @@ from dev.demo.landmarks import DEFAULT_POSITION, get_town_position
 from dev.demo.traffic import load_traffic
 from tests.support.routing import calculate_routes, decode_line, list_notice_codes
 from tests.support.traffic import format_closure, format_endpoints, format_jam, list_incidents
+from wayfill.routing.traffic import assessor
 from wayfill.routing.valhalla import query
 
 MOTORWAY_TRIP = [(41.2372, 1.8110), (41.2800, 1.9767)]
@@ -158,3 +159,17 @@ def test_demo_region_has_every_kind_of_incident(engine, clock, start_client, dem
     assert [item["kind"] for item in option["incidents"]] == ["ROADWORKS", "JAM", "ACCIDENT"]
     assert {span["level"] for span in option["flow"]} == {"FREE", "SLOW", "JAMMED"}
     assert refreshed["trafficDelayS"] == pytest.approx(option["trafficDelayS"], abs=10)
+
+
+def test_jam_far_from_the_stops_is_found(start_client, demo_valhalla_url, publish, monkeypatch):
+    monkeypatch.setattr(assessor, "STOP_BOUNDS_MARGIN_DEGREES", 0)
+    client = start_client(valhalla_url=demo_valhalla_url, valhalla_timeout_s=60)
+    trip = [get_town_position("Konstanz"), get_town_position("Meersburg")]
+    stretch = cut_stretch(get_fastest_option(client, trip, avoidFerries=True))
+    stop_bounds = shapely.multipoints(trip).envelope
+    assert stop_bounds.distance(shapely.linestrings(list_positions(stretch))) > 0.02
+    publish(format_jam(format_stretch(stretch), delay_s=60))
+
+    option = get_fastest_option(client, trip, avoidFerries=True)
+
+    assert option["incidentIds"] == ["datex:demo:jam"]

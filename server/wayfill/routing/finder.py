@@ -11,13 +11,13 @@ from wayfill.dependencies import open_connection
 from wayfill.routing.alternatives import fetch_alternatives
 from wayfill.routing.avoidance import AvoidRule
 from wayfill.routing.candidate import Candidate, assess_route
-from wayfill.routing.countries import load_route_countries
+from wayfill.routing.countries import CountryMap, load_route_countries
 from wayfill.routing.errors import EngineTimeoutError
 from wayfill.routing.exclusions import apply_rules, tighten_query
 from wayfill.routing.route import Route
 from wayfill.routing.traffic.assessor import TrafficAssessor
-from wayfill.routing.traffic.effects import build_empty_effects
-from wayfill.routing.trip import Trip
+from wayfill.routing.traffic.effects import TrafficEffects, build_empty_effects
+from wayfill.routing.trip import Trip, get_stop_coordinates
 from wayfill.routing.valhalla.client import ValhallaClient
 from wayfill.routing.valhalla.query import EngineQuery
 from wayfill.routing.vehicle import is_motorised
@@ -100,16 +100,30 @@ class CandidateFinder:
             raise EngineTimeoutError(self.client.timeout_s) from None
 
     async def _fetch_candidates(self, query: EngineQuery) -> list[Candidate]:
-        routes = await self._fetch_routes(query)
+        routes, _ = await asyncio.gather(self._fetch_routes(query), self._check_stop_bounds())
         if not routes:
             return []
-        async with open_connection(self.database) as connection:
-            country_map = await load_route_countries(connection, routes)
-            if is_motorised(self.trip.request.profile):
-                route_effects = await self.traffic.assess_routes(connection, routes)
-            else:
-                route_effects = [build_empty_effects(route) for route in routes]
+        # Traffic comes first: its query is the slower one.
+        route_effects, country_map = await asyncio.gather(
+            self._assess_traffic(routes), self._load_countries(routes)
+        )
         return [assess_route(effects, self.trip, country_map) for effects in route_effects]
+
+    async def _check_stop_bounds(self) -> None:
+        if is_motorised(self.trip.request.profile):
+            stops = get_stop_coordinates(self.trip.request.stops)
+            await self.traffic.check_stop_bounds(self.database, stops)
+
+    async def _assess_traffic(self, routes: Sequence[Route]) -> list[TrafficEffects]:
+        is_motor_vehicle = is_motorised(self.trip.request.profile)
+        if not (is_motor_vehicle and any(map(self.traffic.may_have_reports, routes))):
+            return [build_empty_effects(route) for route in routes]
+        async with open_connection(self.database) as connection:
+            return await self.traffic.assess_routes(connection, routes)
+
+    async def _load_countries(self, routes: Sequence[Route]) -> CountryMap:
+        async with open_connection(self.database) as connection:
+            return await load_route_countries(connection, routes)
 
     def _rank_violations(self, candidate: Candidate) -> tuple[list[bool], int, float]:
         route = candidate.route

@@ -17,11 +17,11 @@ from wayfill.routing.geometry import (
     find_run_boundaries,
     measure_distances_m,
 )
-from wayfill.routing.route import Route
 from wayfill.routing.traffic.projection import (
     ANY_BEARING_TOLERANCE,
     MAX_OFFSET_M,
     Probes,
+    SegmentGrid,
     project_probes,
 )
 from wayfill.routing.traffic.tracks import Track
@@ -80,8 +80,8 @@ class TrackMatcher:
             bearing_tolerances,
         )
 
-    def find_overlaps(self, route: Route) -> Iterator[Overlap]:
-        projection = project_probes(route, self._probes)
+    def find_overlaps(self, grid: SegmentGrid) -> Iterator[Overlap]:
+        projection = project_probes(grid, self._probes)
         if len(projection.probe_indexes) == 0:
             return
         track_indexes = self._track_indexes[projection.probe_indexes]
@@ -90,7 +90,7 @@ class TrackMatcher:
         )
         boundaries = find_run_boundaries(np.cumsum([False, *is_run_start.tolist()])).tolist()
         along_m, offsets_m = projection.distances_along_m.tolist(), projection.offsets_m.tolist()
-        is_on_ramp = route.ramp_mask[projection.segment_indexes].tolist()
+        is_on_ramp = grid.route.ramp_mask[projection.segment_indexes].tolist()
         for start, end in pairwise(boundaries):
             track = self._tracks[track_indexes[start]]
             overlap = Overlap(track, min(along_m[start:end]), max(along_m[start:end]))

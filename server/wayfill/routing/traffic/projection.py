@@ -34,9 +34,43 @@ class Projection(NamedTuple):
     offsets_m: FloatArray
 
 
-def project_probes(route: Route, probes: Probes) -> Projection:
+class SegmentGrid:
+    """A spatial index of the segments of `route`."""
+
+    def __init__(self, route: Route) -> None:
+        self.route = route
+        counts = np.ceil(route.segment_lengths_m / ROUTE_SAMPLE_SPACING_M).astype(np.intp)
+        segments = np.repeat(np.arange(len(counts)), counts)
+        fractions = (expand_ranges(np.zeros_like(counts), counts) + 0.5) / counts[segments]
+        steps = np.diff(route.coordinates, axis=0)
+        samples = route.coordinates[segments] + steps[segments] * fractions[:, None]
+
+        self._cells_per_degree = (
+            np.array([compute_min_lng_scale(route), 1]) * METRES_PER_DEGREE / CELL_SIZE_M
+        )
+        sample_keys = _compute_cell_keys(samples * self._cells_per_degree)
+        order = np.argsort(sample_keys, kind="stable")
+        self._sorted_keys, self._sorted_segments = sample_keys[order], segments[order]
+
+    def pair_with_segments(self, points: FloatArray) -> tuple[IndexArray, IndexArray]:
+        """Return point and segment indexes that include all pairs within `MAX_OFFSET_M`."""
+        south_west_keys = _compute_cell_keys(points * self._cells_per_degree - 0.5)
+        row_keys = np.concatenate((south_west_keys, south_west_keys + CELL_ROW_STRIDE))
+        starts = np.searchsorted(self._sorted_keys, row_keys)
+        pair_counts = np.searchsorted(self._sorted_keys, row_keys + 2) - starts
+        point_indexes = np.repeat(np.tile(np.arange(len(points)), 2), pair_counts)
+        return point_indexes, self._sorted_segments[expand_ranges(starts, pair_counts)]
+
+
+def compute_min_lng_scale(route: Route) -> float:
+    """Return the length of a degree of longitude relative to one of latitude, at its shortest."""
+    return float(np.cos(np.radians(np.abs(route.coordinates[:, 1]).max())))
+
+
+def project_probes(grid: SegmentGrid, probes: Probes) -> Projection:
     """Match each probe with the nearest segment that is within its tolerances."""
-    probe_indexes, segments = _pair_with_segments(route, probes.coordinates)
+    route = grid.route
+    probe_indexes, segments = grid.pair_with_segments(probes.coordinates)
     offsets_m, fractions = project_on_segments(route, probes.coordinates[probe_indexes], segments)
     pairs = np.flatnonzero(offsets_m <= probes.max_offsets_m[probe_indexes])
 
@@ -50,27 +84,6 @@ def project_probes(route: Route, probes: Probes) -> Projection:
     starts = segments[pairs]
     along_m = route.distances_m[starts] + fractions[pairs] * route.segment_lengths_m[starts]
     return Projection(probe_indexes[pairs], starts, along_m, offsets_m[pairs])
-
-
-def _pair_with_segments(route: Route, points: FloatArray) -> tuple[IndexArray, IndexArray]:
-    counts = np.ceil(route.segment_lengths_m / ROUTE_SAMPLE_SPACING_M).astype(np.intp)
-    segments = np.repeat(np.arange(len(counts)), counts)
-    fractions = (expand_ranges(np.zeros_like(counts), counts) + 0.5) / counts[segments]
-    steps = np.diff(route.coordinates, axis=0)
-    samples = route.coordinates[segments] + steps[segments] * fractions[:, None]
-
-    lng_scale = np.cos(np.radians(np.abs(route.coordinates[:, 1]).max()))
-    cells_per_degree = np.array([lng_scale, 1]) * METRES_PER_DEGREE / CELL_SIZE_M
-    sample_keys = _compute_cell_keys(samples * cells_per_degree)
-    order = np.argsort(sample_keys, kind="stable")
-    sorted_keys = sample_keys[order]
-
-    south_west_keys = _compute_cell_keys(points * cells_per_degree - 0.5)
-    row_keys = np.concatenate((south_west_keys, south_west_keys + CELL_ROW_STRIDE))
-    starts = np.searchsorted(sorted_keys, row_keys)
-    pair_counts = np.searchsorted(sorted_keys, row_keys + 2) - starts
-    point_indexes = np.repeat(np.tile(np.arange(len(points)), 2), pair_counts)
-    return point_indexes, segments[order[expand_ranges(starts, pair_counts)]]
 
 
 def _compute_cell_keys(grid_positions: FloatArray) -> IndexArray:

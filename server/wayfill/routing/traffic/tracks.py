@@ -12,6 +12,7 @@ from wayfill.routing.traffic.projection import (
     ANY_BEARING_TOLERANCE,
     MAX_OFFSET_M,
     Probes,
+    SegmentGrid,
     project_probes,
 )
 from wayfill.routing.traffic.reports import Report
@@ -69,8 +70,8 @@ def list_tracks(reports: Sequence[Report]) -> Iterator[Track]:
             yield replace(track, key=(*track.key[:2], True), coordinates=points[::-1])
 
 
-def complete_sparse_tracks(tracks: Sequence[Track], routes: Sequence[Route]) -> list[Track]:
-    """Replace each sparse line by the shortest stretch of `routes` through all its vertices."""
+def complete_sparse_tracks(tracks: Sequence[Track], grids: Sequence[SegmentGrid]) -> list[Track]:
+    """Replace each sparse line by the shortest stretch of a route through all its vertices."""
     sparse_tracks = [track for track in tracks if track.is_sparse]
     if not sparse_tracks:
         return list(tracks)
@@ -81,13 +82,13 @@ def complete_sparse_tracks(tracks: Sequence[Track], routes: Sequence[Route]) -> 
     starts = np.concatenate(([0], ends[:-1]))
 
     completed: dict[Track, Track] = {}
-    for route in routes:
-        projection = project_probes(route, probes)
+    for grid in grids:
+        projection = project_probes(grid, probes)
         along_m = np.full(len(vertices), np.nan)
         along_m[projection.probe_indexes] = projection.distances_along_m
         for index in np.flatnonzero(along_m[starts] < along_m[ends - 1]):
             track = sparse_tracks[index]
-            stretch = _follow_route(track, route, along_m[starts[index] : ends[index]])
+            stretch = _follow_route(track, grid.route, along_m[starts[index] : ends[index]])
             if stretch and stretch.length_m <= completed.get(track, stretch).length_m:
                 completed[track] = stretch
     return [completed.get(track, track) for track in tracks]
