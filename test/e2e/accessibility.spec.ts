@@ -49,6 +49,11 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await openTab(app, 'More');
     await expectNoSeriousViolation(app, 'More');
 
+    await page.getByRole('button', { name: /^Traffic/ }).click();
+    await page.getByTestId('incident-row').first().click();
+    await expectNoSeriousViolation(app, 'Traffic');
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+
     await page.getByRole('button', { name: 'Settings' }).click();
     await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
     await expectNoSeriousViolation(app, 'Settings');

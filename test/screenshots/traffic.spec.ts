@@ -16,6 +16,8 @@ test('traffic layer and incidents nearby', async ({ app, locale }) => {
   await app.takeScreenshot('traffic-nearby');
   await page.getByTestId('incident-row').nth(1).click();
   await app.takeScreenshot('traffic-selected');
+  await app.rotate();
+  await app.takeScreenshot('traffic-landscape');
 });
 
 test('traffic on a route', async ({ app, locale }) => {
