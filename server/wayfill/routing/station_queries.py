@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import Double, and_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -57,6 +57,16 @@ SELECT_CHARGERS = (
     .join_from(ChargeStation, PIECES, build_corridor_condition(ChargeStation.location))
     .ext(distinct_on(ChargeStation.id))
 )
+POSITION = func.geography(
+    func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double), 4326)
+)
+SELECT_NEAREST_PRICES = (
+    select(FuelPrice.price)
+    .join_from(FuelStation, FuelPrice, HAS_FUEL_TYPE)
+    .where(func.ST_DWithin(FuelStation.location, POSITION, MAX_NEAREST_PRICE_DISTANCE_M))
+    .order_by(FuelStation.location.op("<->")(POSITION))
+    .limit(NEAREST_PRICE_COUNT)
+)
 
 
 async def load_fuel_stations(
@@ -81,12 +91,6 @@ async def load_chargers(
 async def load_nearest_prices(
     connection: AsyncConnection, position: LngLat, fuel_type: FuelType
 ) -> list[float]:
-    point = func.geography(func.ST_Point(*position, 4326))
-    statement = (
-        select(FuelPrice.price)
-        .join_from(FuelStation, FuelPrice, HAS_FUEL_TYPE)
-        .where(func.ST_DWithin(FuelStation.location, point, MAX_NEAREST_PRICE_DISTANCE_M))
-        .order_by(FuelStation.location.op("<->")(point))
-        .limit(NEAREST_PRICE_COUNT)
-    )
-    return list(await connection.scalars(statement, {"fuel_type": fuel_type}))
+    lng, lat = position
+    parameters = {"lng": lng, "lat": lat, "fuel_type": fuel_type}
+    return list(await connection.scalars(SELECT_NEAREST_PRICES, parameters))
