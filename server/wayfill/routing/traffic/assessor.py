@@ -13,7 +13,7 @@ from wayfill.routing.traffic.effects import TrafficEffects, build_empty_effects,
 from wayfill.routing.traffic.matching import TrackMatcher
 from wayfill.routing.traffic.projection import SegmentGrid
 from wayfill.routing.traffic.reports import has_reports_in_bounds, load_reports
-from wayfill.routing.traffic.tracks import Track, complete_sparse_tracks, list_tracks
+from wayfill.routing.traffic.tracks import Track, TrackKey, complete_sparse_tracks, list_tracks
 
 # Most routes stay this close to the bounding box of their stops.
 STOP_BOUNDS_MARGIN_DEGREES = 0.25
@@ -22,8 +22,9 @@ STOP_BOUNDS_MARGIN_DEGREES = 0.25
 class TrafficAssessor:
     def __init__(self, now: datetime) -> None:
         self._now = now
-        # Keeps the road behind each sparse line, because its detour passes the same vertices.
-        self._known_tracks: dict[object, Track] = {}
+        # The road behind each sparse line. A later route can pass the same vertices on another
+        # road, or join this road far from the line.
+        self._completed_tracks: dict[TrackKey, Track] = {}
         self._has_checked_bounds = False
         self._empty_bounds: FloatArray | None = None
 
@@ -51,13 +52,13 @@ class TrafficAssessor:
         self, connection: AsyncConnection, routes: Sequence[Route], progress_m: float = 0
     ) -> list[TrafficEffects]:
         reports = await load_reports(connection, routes, self._now)
-        if not reports:
+        tracks_by_key = {track.key: track for track in list_tracks(reports)} if reports else {}
+        tracks = list((tracks_by_key | self._completed_tracks).values())
+        if not tracks:
             return [build_empty_effects(route) for route in routes]
         grids = [SegmentGrid(route) for route in routes]
-        tracks = [self._known_tracks.get(track.key, track) for track in list_tracks(reports)]
-        tracks = complete_sparse_tracks(tracks, grids)
-        self._known_tracks.update((track.key, track) for track in tracks)
-        matcher = TrackMatcher(tracks)
+        self._completed_tracks |= complete_sparse_tracks(tracks, grids)
+        matcher = TrackMatcher([self._completed_tracks.get(track.key, track) for track in tracks])
         return [
             compute_effects(grid.route, matcher.find_overlaps(grid), self._now, progress_m)
             for grid in grids

@@ -17,6 +17,9 @@ from wayfill.routing.traffic.projection import (
 )
 from wayfill.routing.traffic.reports import Report
 
+type TrackKey = tuple[str, int, bool]
+"""The report's id, the index of its part, and whether that part is reversed."""
+
 # A line whose vertices are further apart on average does not follow the bends of its road.
 MAX_DETAILED_VERTEX_SPACING_M = 150
 # How much longer than a sparse line its road may be. Long lines include mountain passes.
@@ -27,8 +30,7 @@ MIN_LONG_LINE_LENGTH_M = 2000
 
 @dataclass(frozen=True, eq=False)
 class Track:
-    key: tuple[str, int, bool]
-    """The report's id, the index of its part, and whether that part is reversed."""
+    key: TrackKey
     report: Report
     coordinates: FloatArray
     length_m: float
@@ -70,18 +72,20 @@ def list_tracks(reports: Sequence[Report]) -> Iterator[Track]:
             yield replace(track, key=(*track.key[:2], True), coordinates=points[::-1])
 
 
-def complete_sparse_tracks(tracks: Sequence[Track], grids: Sequence[SegmentGrid]) -> list[Track]:
-    """Replace each sparse line by the shortest stretch of a route through all its vertices."""
+def complete_sparse_tracks(
+    tracks: Sequence[Track], grids: Sequence[SegmentGrid]
+) -> dict[TrackKey, Track]:
+    """Return, for each sparse line, the shortest stretch of a route through all its vertices."""
     sparse_tracks = [track for track in tracks if track.is_sparse]
     if not sparse_tracks:
-        return list(tracks)
+        return {}
     vertices = np.concatenate([track.coordinates for track in sparse_tracks])
     ones = np.ones(len(vertices))
     probes = Probes(vertices, ones * MAX_OFFSET_M, ones, ones * ANY_BEARING_TOLERANCE)
     ends = np.cumsum([len(track.coordinates) for track in sparse_tracks])
     starts = np.concatenate(([0], ends[:-1]))
 
-    completed: dict[Track, Track] = {}
+    completed: dict[TrackKey, Track] = {}
     for grid in grids:
         projection = project_probes(grid, probes)
         along_m = np.full(len(vertices), np.nan)
@@ -89,9 +93,9 @@ def complete_sparse_tracks(tracks: Sequence[Track], grids: Sequence[SegmentGrid]
         for index in np.flatnonzero(along_m[starts] < along_m[ends - 1]):
             track = sparse_tracks[index]
             stretch = _follow_route(track, grid.route, along_m[starts[index] : ends[index]])
-            if stretch and stretch.length_m <= completed.get(track, stretch).length_m:
-                completed[track] = stretch
-    return [completed.get(track, track) for track in tracks]
+            if stretch and stretch.length_m <= completed.get(track.key, stretch).length_m:
+                completed[track.key] = stretch
+    return completed
 
 
 def _follow_route(track: Track, route: Route, vertex_distances_m: FloatArray) -> Track | None:
