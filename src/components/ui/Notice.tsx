@@ -16,16 +16,16 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** An inline hint or warning. */
+/** An inline hint or warning. The action moves below a message that it would squeeze. */
 export function Notice({ message, icon = Info, color = 'tint', action }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View
-      className="min-h-11 flex-row items-center gap-2.5 rounded-button pl-3 pr-1"
+      className="min-h-11 flex-row flex-wrap items-center gap-x-2.5 rounded-button pl-3 pr-1"
       style={{ backgroundColor: applyOpacity(colors[color], 0.1) }}
     >
       <Icon icon={icon} color={color} size={20} />
-      <Text variant="footnote" className="flex-1 py-2.5 pr-2">
+      <Text variant="footnote" className="min-w-36 flex-1 py-2.5 pr-2">
         {message}
       </Text>
       {action && (
@@ -33,6 +33,7 @@ export function Notice({ message, icon = Info, color = 'tint', action }: NoticeP
           label={action.label}
           variant="plain"
           size="small"
+          className="ml-auto"
           onPress={() => action.onPress()}
         />
       )}
