@@ -1,10 +1,18 @@
 import { STANDSTILL_SPEED_MPS } from './motion';
+import type { GuidanceRoute } from './route';
 import { findIndexAtDistance } from './routeLine';
 import { getCurrentLeg, type GuidanceState } from './state';
 
 const FIX_TIMEOUT_S = 3;
 /** How long the estimate continues under open sky, where a missing signal explains nothing. */
 const MAX_OPEN_SKY_ESTIMATE_S = 30;
+/** A match this far before a portal counts as one in the tunnel. */
+const PORTAL_MARGIN_M = 50;
+
+export function isInTunnel({ tunnels }: GuidanceRoute, distanceM: number): boolean {
+  const tunnel = tunnels[findIndexAtDistance(tunnels, distanceM + PORTAL_MARGIN_M)];
+  return tunnel !== undefined && distanceM <= tunnel.endM;
+}
 
 /** Advances progress at the speed of the last matched fix while no usable fix arrives. */
 export function estimateProgress(state: GuidanceState): GuidanceState {

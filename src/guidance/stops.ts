@@ -14,6 +14,8 @@ const MAX_DESTINATION_APPROACH_M = 500;
 const MAX_STOP_APPROACH_M = 50;
 /** A vehicle that is slower than this beside its destination is parking, not passing. */
 const PARKING_SPEED_MPS = 3;
+/** A round trip can arrive once it has progressed this far. */
+const ROUND_TRIP_DEPARTURE_M = 150;
 /** The API accepts 12 waypoints, and the current position is one of them. */
 const MAX_REMAINING_STOPS = 11;
 
@@ -29,12 +31,12 @@ function getPassingDistanceM(target: LatLng, previous: Motion | null, current: M
   return getDistanceM(target, current);
 }
 
-/** True in the first half of a leg that starts within reach of its own end. */
+/** True at the beginning of a leg that starts within the arrival radius of its own end. */
 function isLeavingRoundTrip(leg: RouteLeg, progressM: number): boolean {
-  const remainingM = leg.endM - progressM;
-  if (remainingM <= Math.max(2 * ARRIVAL_RADIUS_M, (leg.endM - leg.startM) / 2)) return false;
+  const isNearEnd = leg.endM - progressM <= 2 * ARRIVAL_RADIUS_M;
+  if (isNearEnd || progressM - leg.startM > ROUND_TRIP_DEPARTURE_M) return false;
   return [leg.stop, leg.endPoint].some(
-    (target) => getDistanceM(leg.startPoint, target) <= 2 * ARRIVAL_RADIUS_M,
+    (target) => getDistanceM(leg.startPoint, target) <= ARRIVAL_RADIUS_M,
   );
 }
 

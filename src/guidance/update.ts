@@ -1,7 +1,7 @@
 import type { Position } from '@/services/location';
 import { getDistanceM } from '@/utils/geo';
 
-import { estimateProgress } from './deadReckoning';
+import { estimateProgress, isInTunnel } from './deadReckoning';
 import { matchNearProgress, matchRejoin, OFF_ROUTE_DISTANCE_M } from './matching';
 import { deriveMotion, isAccurate, isUsable, type Motion, STANDSTILL_SPEED_MPS } from './motion';
 import { schedulePrompt } from './prompts';
@@ -38,6 +38,11 @@ function matchFix(state: GuidanceState, motion: Motion): number | null {
     fromM: Math.min(leg.startM, confirmedProgressM),
     toM: leg.endM,
   });
+}
+
+/** In a tunnel, a phone repeats a coarse position near the portal, which would halt the estimate. */
+function acceptsCoarseMatch({ route, lastMatch }: GuidanceState, matchM: number | null): boolean {
+  return matchM !== null && !(lastMatch && isInTunnel(route, matchM));
 }
 
 function applyMatch(state: GuidanceState, motion: Motion, progressM: number): GuidanceState {
@@ -99,7 +104,8 @@ export function updateLocation(state: GuidanceState, fix: Position): GuidanceSta
 
   const motion = deriveMotion(previous, fix);
   const progressM = matchFix(state, motion);
-  if (progressM === null && !isAccurate(fix)) return updateTime(state, fix.timestamp);
+  if (!isAccurate(fix) && !acceptsCoarseMatch(state, progressM))
+    return updateTime(state, fix.timestamp);
 
   const next = progressM === null ? applyMiss(state, motion) : applyMatch(state, motion, progressM);
   return updateStep(checkArrival(next, previous, motion));

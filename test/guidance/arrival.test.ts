@@ -62,6 +62,20 @@ describe('destination', () => {
     );
   });
 
+  test('a route around the block, from 50 m beyond the destination, arrives after a U-turn', () => {
+    // prettier-ignore
+    const state = startGuidance([[0, 50], [0, 150, 'RIGHT'], [100, 150, 'RIGHT'], [100, 0, 'RIGHT'], [0, 0]]);
+    // prettier-ignore
+    expect(drivePath(state, [[0, 50], [0, 20]]).status).toBe('ARRIVED');
+  });
+
+  test('a round trip that is abandoned in its first half arrives', () => {
+    // prettier-ignore
+    const state = startGuidance([[0, 0], [0, 1000, 'RIGHT'], [500, 1000, 'RIGHT'], [500, 0, 'RIGHT'], [0, 0]]);
+    // prettier-ignore
+    expect(drivePath(state, [[0, 0], [0, 400], [-100, 400], [-100, 0], [-20, 0]]).status).toBe('ARRIVED');
+  });
+
   test.each<[string, Vertex[2]]>([
     ['with a stop', 'STOP'],
     ['of one leg', 'RIGHT'],

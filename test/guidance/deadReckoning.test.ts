@@ -24,9 +24,18 @@ test('a fix that is 2 s late starts no estimate', () => {
   expect(advanceClock(driveToPortal(), 2).isEstimated).toBe(false);
 });
 
-test('cell tower fixes at the portal do not hold the estimate back', () => {
-  const state = holdPosition(driveToPortal(), [0, 200], 20, { accuracyM: 900 });
-  expect(state.progressM).toBeCloseTo(600, 0);
+test.each([80, 900])(
+  'fixes of %d m accuracy at the portal do not halt the estimate',
+  (accuracyM) => {
+    const state = holdPosition(driveToPortal(), [0, 200], 20, { accuracyM, speedMps: 0 });
+    expect(state.progressM).toBeCloseTo(600, 0);
+  },
+);
+
+test('an inaccurate fix beyond the tunnel exit ends the estimate', () => {
+  const state = holdPosition(advanceClock(driveToPortal(), 200), [0, 4100], 1, { accuracyM: 80 });
+  expect(state.progressM).toBeCloseTo(4100, 0);
+  expect(state.isEstimated).toBe(false);
 });
 
 test('a fix corrects an estimate that ran ahead', () => {
