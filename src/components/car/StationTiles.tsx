@@ -23,16 +23,17 @@ interface PreviewTileProps extends CarTileProps {
 
 function FuelPreviewTile({ center, ...tile }: PreviewTileProps): ReactNode {
   const { formatDistance } = useFormatters();
-  const { isPhone } = useCarMetrics();
+  const { isPhone, isLandscape } = useCarMetrics();
   const filters = useCarFuelFilters();
   const station = useNearbyStations<FuelStation>(fuelCategory, filters, center).items?.[0];
   const price = station?.prices.find(({ fuelType }) => fuelType === filters.fuelType);
   if (!station || !price) return <CarTile {...tile} />;
+  const phoneVariant = isLandscape ? 'title1' : 'title2';
   return (
     <CarTile
       {...tile}
       subtitle={`${tile.subtitle} · ${formatDistance(station.distanceM)}`}
-      figure={<PriceText price={price} variant={isPhone ? 'title1' : 'largeTitle'} />}
+      figure={<PriceText price={price} variant={isPhone ? phoneVariant : 'largeTitle'} />}
     />
   );
 }

@@ -5,18 +5,19 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RouteNotices } from '@/components/routing/options/RouteNotices';
 import { GuidanceTrafficNotice } from '@/components/traffic/GuidanceTrafficNotice';
-import { Icon, IconButton, Text } from '@/components/ui';
+import { Icon, IconButton, LargeTargetsContext, Text } from '@/components/ui';
 import { hasLostSignal } from '@/guidance/progress';
 import type { Stop } from '@/guidance/route';
 import type { GuidanceState } from '@/guidance/state';
 import { getStopName } from '@/navigation/stopName';
 import { dismissRouteNotices, useNavigationStore } from '@/store/navigationStore';
+import { useRouteOfferStore } from '@/store/trafficStore';
 import { floatingShadow, type ColorName } from '@/theme';
 
 const STOP_NOTICE_DURATION_MS = 8000;
@@ -27,11 +28,7 @@ interface FloatingNoticeProps {
   message: string;
 }
 
-export function FloatingNotice({
-  icon,
-  color = 'secondary',
-  message,
-}: FloatingNoticeProps): ReactNode {
+function FloatingNotice({ icon, color = 'secondary', message }: FloatingNoticeProps): ReactNode {
   return (
     <View
       role="alert"
@@ -61,10 +58,18 @@ export function GuidanceNotices({ guidance }: { guidance: GuidanceState }): Reac
   const { t } = useTranslation(['navigation', 'common']);
   const recentStop = useRecentStop(guidance.completedStop);
   const routeNotices = useNavigationStore((state) => state.notices);
+  // An offer and the route's notices together would cover the vehicle and the map's buttons.
+  const hasOffer = useRouteOfferStore(({ offer }) => offer !== null);
   const { failure } = guidance.reroute;
+  const { width, height } = useWindowDimensions();
+  // In landscape, the map's buttons take most of the height, so the notices stay beside them.
+  const landscapeMargin = use(LargeTargetsContext) ? 'mr-[82px]' : 'mr-[62px]';
 
   return (
-    <View className="items-center gap-2" pointerEvents="box-none">
+    <View
+      className={`items-center gap-2 ${width > height ? landscapeMargin : ''}`}
+      pointerEvents="box-none"
+    >
       <GuidanceTrafficNotice guidance={guidance} />
       {recentStop && (
         <FloatingNotice
@@ -89,7 +94,7 @@ export function GuidanceNotices({ guidance }: { guidance: GuidanceState }): Reac
           message={t(guidance.isEstimated ? 'notices.estimated' : 'notices.noSignal')}
         />
       )}
-      {routeNotices.length > 0 && (
+      {routeNotices.length > 0 && !hasOffer && (
         <View
           className="flex-row items-center self-stretch rounded-card border border-separator bg-card py-1 pl-1"
           style={floatingShadow}

@@ -45,7 +45,11 @@ export function MapControls({
   const isFollowing = cameraMode === 'follow';
 
   return (
-    <View className="flex-row items-end justify-between" pointerEvents="box-none">
+    // Positioned absolutely, so that tall notices cannot push the buttons off the screen.
+    <View
+      className="absolute inset-x-0 bottom-0 flex-row items-end justify-between"
+      pointerEvents="box-none"
+    >
       {/* The margin leaves room for the map's attribution. */}
       <View className="mb-10" pointerEvents="none">
         {isDriving && <SpeedDisplay guidance={guidance} />}

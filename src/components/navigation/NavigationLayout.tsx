@@ -62,7 +62,7 @@ export function NavigationLayout({
           {isLandscape && panel}
         </View>
         <View
-          className="flex-1 justify-between"
+          className="flex-1"
           pointerEvents="box-none"
           onLayout={({ nativeEvent: { layout } }) =>
             onMapPaddingChange?.({
