@@ -1,7 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { getLineLength } from '@/guidance/routeLine';
+
 import { expect, test, type App } from './support';
 import { openTab } from './support/accounts';
+import { CONNECTED } from './support/car';
+import { driveAlong, navigateToPlace } from './support/navigation';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
@@ -63,4 +67,39 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expect(page.getByRole('textbox', { name: 'E-mail address' })).toBeVisible();
     await expectNoSeriousViolation(app, 'Sign-in');
   });
+
+  test(`navigation has no serious accessibility violation: ${colorScheme}`, async ({ app }) => {
+    const { page } = app;
+    await page.emulateMedia({ colorScheme });
+    await app.open('/search');
+    const route = await navigateToPlace(page, 'Singen');
+    await driveAlong(page, route, 0, 300);
+    await expect(page.getByTestId('next-incident')).toBeVisible();
+    await expectNoSeriousViolation(app, 'Navigation');
+
+    await driveAlong(page, route, 300, getLineLength(route.line), 60);
+    await expect(page.getByRole('dialog', { name: 'You’ve arrived' })).toBeVisible();
+    await expectNoSeriousViolation(app, 'Arrival sheet');
+  });
 }
+
+test('car mode has no serious accessibility violation', async ({ app }) => {
+  const { page } = app;
+  await app.open('/car', CONNECTED);
+  await expect(page.getByText(/^Nearest/)).toBeVisible();
+  await expectNoSeriousViolation(app, 'Car Home');
+
+  await page.getByRole('button', { name: /^Work/ }).click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await expectNoSeriousViolation(app, 'Car Search');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await page.getByRole('button', { name: /^Fuel/ }).click();
+  const firstRow = page.getByTestId('car-row').first();
+  await expect(firstRow).toBeVisible();
+  await expectNoSeriousViolation(app, 'Car fuel list');
+
+  await firstRow.click();
+  await expect(page.getByTestId('next-maneuver')).toBeVisible();
+  await expectNoSeriousViolation(app, 'Car Navigation');
+});
