@@ -56,7 +56,7 @@ def test_an_imported_campsite_is_found_by_search(feed_importer, client):
         (
             "barcelona-roads-2024",
             {"lat": 41.39, "lng": 2.17},
-            {("ES", "CAMPSITE"): 11, ("ES", "PITCH"): 7},
+            {("ES", "CAMPSITE"): 10, ("ES", "PITCH"): 7},  # Two ways are one campsite.
             ("osm:r14613171", "El Vedado", "WIFI"),
         ),
     ],

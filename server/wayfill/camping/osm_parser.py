@@ -4,6 +4,9 @@ import re
 from collections.abc import Iterator, Mapping
 from typing import NamedTuple
 
+from shapely import LineString, Polygon
+from shapely.geometry.base import BaseGeometry
+
 from wayfill.camping.enums import CampsiteKind, Facility
 from wayfill.feeds.errors import RecordError
 from wayfill.feeds.fields import clean_text
@@ -56,6 +59,8 @@ class CampsiteRecord(NamedTuple):
     phone: str | None
     email: str | None
     website: str | None
+    shape_wkb: bytes
+    """Staged only, to find duplicates."""
 
 
 def parse_osm_campsite(feature: OsmFeature) -> Iterator[CampsiteRecord]:
@@ -82,7 +87,13 @@ def parse_osm_campsite(feature: OsmFeature) -> Iterator[CampsiteRecord]:
         phone=_get_contact(tags, "phone") or _get_contact(tags, "mobile"),
         email=_get_contact(tags, "email"),
         website=_get_contact(tags, "website"),
+        shape_wkb=_fill_closed_way(feature.geometry).wkb,
     )
+
+
+def _fill_closed_way(geometry: BaseGeometry) -> BaseGeometry:
+    is_area = isinstance(geometry, LineString) and geometry.is_ring
+    return Polygon(geometry.coords) if is_area else geometry
 
 
 def _reject_unusable_site(tags: Mapping[str, str]) -> None:
