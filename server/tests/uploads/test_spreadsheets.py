@@ -13,6 +13,7 @@ from wayfill.uploads.enums import UploadKind
 
 SITE_HEADER = "id,kind,name,lat,lng"
 TARIFF_HEADER = "country,kind,vehicle_class,name\n"
+SECTION_HEADER = "country,kind,vehicle_class,name,lat,lng,radius_m\n"
 PRICE_HEADER = "station_id,lat,lng,fuel_type,price,updated_at\n"
 
 
@@ -89,6 +90,9 @@ def test_errors_beyond_the_listed_ones_are_counted(uploader):
         ("club-sites", f"{SITE_HEADER},opening_hours\na,BRANCH,A,47,9,mornings\n", "syntax"),
         ("campsite-ratings", "campsite_id,rating\nn1,4,5\n", "needs quotation marks"),
         ("campsite-ratings", "campsite_id,rating,,\nn1,4,5,\n", "needs quotation marks"),
+        ("campsite-ratings", "campsite_id;rating\nn1;04. Mai\n", "turned it into a date"),
+        ("toll-tariffs", "country;kind;vehicle_class;price\nAT;VIGNETTE;CAR;Dez 50\n", "a date"),
+        ("toll-tariffs", SECTION_HEADER + "AT,SECTION,CAR,A,10.2,47.1,800\n", "order of lat"),
         ("campsite-ratings", "campsite_id,rating\nn1,6", "rating is outside 0 to 5"),
         ("campsite-ratings", "campsite_id,rating\nn1,4\n", "no known campsite"),
         ("fuel-benefits", "operator\nNobody\n", "operator has no known station"),

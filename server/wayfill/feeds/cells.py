@@ -28,6 +28,7 @@ _GROUPED_AMOUNT = re.compile(
     r"((?!(?P=separator))[.,][0-9]+)?"
 )
 _SCIENTIFIC_NOTATION = re.compile(r"-?[0-9]([.,][0-9]+)?E[+-][0-9]+", re.IGNORECASE)
+_NUMBER_AS_DATE = re.compile(r"[0-9]{1,2}[-. ]+[^\W\d]{3,4}\.?|[^\W\d]{3,4}[-. ]+[0-9]{2}")
 _CURRENCY_SIGN = re.compile("[€$£]")
 _FORMATTED_INTEGER = re.compile(r"[1-9][0-9]{0,2}([.,'\u2019][0-9]{3})+([.,]0+)?|[0-9]+[.,]0+")
 _SPACED_INTEGER = re.compile(r"[1-9][0-9]{0,2}( [0-9]{3})+")
@@ -50,6 +51,11 @@ def parse_decimal(cell: str) -> float:
         raise ValueError(
             "is in a currency or scientific format, which may have rounded it; "
             "set the column's format to General"
+        )
+    if _NUMBER_AS_DATE.fullmatch(number) or _DOTTED_DATE.fullmatch(number):
+        raise ValueError(
+            "is not a number; if the spreadsheet turned it into a date, "
+            "format the column as text and enter the value again"
         )
     raise ValueError("is not a number")
 

@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from pydantic import field_validator
 
-from wayfill.feeds.cells import parse_amount, parse_date, parse_decimal
+from wayfill.feeds.cells import LatitudeCell, LongitudeCell, parse_amount, parse_date
 from wayfill.feeds.context import ImportContext
 from wayfill.feeds.formats import FeedFormat, ImportTarget
 from wayfill.feeds.readers.spreadsheet import parse_spreadsheet
@@ -24,6 +24,9 @@ _KEY_SQL = f"{_ITEM_SQL}, coalesce(valid_from, '-infinity')"
 class TariffColumns(Tariff):
     """Converts the cells; the rules are those of `Tariff`."""
 
+    lat: LatitudeCell | None = None
+    lng: LongitudeCell | None = None
+
     @field_validator("country", "kind", "vehicle_class", "currency", mode="before")
     @classmethod
     def convert_code(cls, cell: str) -> str:
@@ -33,11 +36,6 @@ class TariffColumns(Tariff):
     @classmethod
     def convert_amount(cls, cell: str) -> float:
         return parse_amount(cell)
-
-    @field_validator("lat", "lng", mode="before")
-    @classmethod
-    def convert_coordinate(cls, cell: str) -> float:
-        return parse_decimal(cell)
 
     @field_validator("valid_from", mode="before")
     @classmethod
