@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { CampingFilters, Campsite, Facility } from '@/api/camping';
 import { DistanceText } from '@/components/places/DistanceText';
@@ -12,6 +12,8 @@ import { campsiteKindIcons, facilityIcons } from './campingIcons';
 import { RatingFigure } from './RatingFigure';
 
 const MAX_ICON_COUNT = 6;
+/** Below this window width, divided by the font scale, long names need the icon tile's width. */
+const MIN_WIDTH_WITH_TILE = 370;
 
 interface FacilityIconsProps {
   facilities: Facility[];
@@ -56,20 +58,21 @@ interface CampsiteRowProps {
 
 export function CampsiteRow({ item: site, filters, target }: CampsiteRowProps): ReactNode {
   const { t } = useTranslation('camping');
+  const { width, fontScale } = useWindowDimensions();
+  const hasTile = width / fontScale >= MIN_WIDTH_WITH_TILE;
   // The title of an unnamed site is already its kind.
   const subtitle = [site.name && t(`kinds.${site.kind}`), site.city].filter(Boolean).join(' · ');
   return (
     <PlaceRow
       target={target}
       subtitle={subtitle}
-      leading={<IconTile icon={campsiteKindIcons[site.kind]} color="camping" size={44} />}
-      figure={
-        <View className="max-w-24">
-          <RatingFigure rating={site.rating} />
-        </View>
+      leading={
+        hasTile && <IconTile icon={campsiteKindIcons[site.kind]} color="camping" size={44} />
       }
+      figure={site.rating !== null && <RatingFigure rating={site.rating} />}
     >
       <DistanceText distanceM={site.distanceM} />
+      {site.rating === null && <RatingFigure rating={null} />}
       {site.facilities.length > 0 && (
         <FacilityIcons facilities={site.facilities} highlighted={filters.facilities} />
       )}
