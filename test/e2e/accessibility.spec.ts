@@ -81,6 +81,28 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expect(page.getByRole('dialog', { name: 'You’ve arrived' })).toBeVisible();
     await expectNoSeriousViolation(app, 'Arrival sheet');
   });
+
+  test(`camping and club sites have no serious accessibility violation: ${colorScheme}`, async ({
+    app,
+  }) => {
+    const { page } = app;
+    await page.emulateMedia({ colorScheme });
+    await app.open('/nearby');
+    for (const [category, rowText] of [
+      ['Camping', 'Campsite'],
+      ['Club', 'Club Office Konstanz'],
+    ]) {
+      await page.getByRole('radio', { name: category, exact: true }).click();
+      const row = page.getByTestId('place-row').filter({ hasText: rowText }).first();
+      await expect(row).toBeVisible();
+      await expectNoSeriousViolation(app, `${category} list`);
+
+      await row.click();
+      await expect(page.getByRole('button', { name: /^Website/ })).toBeAttached();
+      await expectNoSeriousViolation(app, `${category} sheet`);
+      await page.getByRole('button', { name: 'Close', exact: true }).click();
+    }
+  });
 }
 
 test('car mode has no serious accessibility violation', async ({ app }) => {
