@@ -1,12 +1,15 @@
 const { expo } = require('../app.json');
 
-/** Expo resolves a local plugin against this directory instead of the repository root. */
-function rebasePlugin(plugin) {
-  return typeof plugin === 'string' ? plugin.replace(/^\.\//, '../') : plugin;
+/** Expo resolves relative paths against this directory instead of the repository root. */
+function rebasePath(value) {
+  return typeof value === 'string' ? value.replace(/^\.\//, '../') : value;
 }
 
 module.exports = {
   ...expo,
   platforms: ['ios', 'android', 'web'],
-  plugins: expo.plugins.map(rebasePlugin),
+  plugins: expo.plugins.map(rebasePath),
+  locales: Object.fromEntries(
+    Object.entries(expo.locales).map(([language, path]) => [language, rebasePath(path)]),
+  ),
 };
