@@ -3,7 +3,7 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import Row, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from wayfill.chargers import schemas
@@ -47,17 +47,6 @@ _STATIONS = select(
     ChargeStation.charge_points,
     SOURCE_IMPORTED_AT,
 )
-
-
-def select_stations() -> Select[*tuple[Any, ...]]:
-    """Select the columns that `build_summary` reads."""
-    return _STATIONS
-
-
-def build_summary(
-    row: StationRow, filters: ChargerFilters, now: datetime
-) -> schemas.ChargeStationSummary:
-    return schemas.ChargeStationSummary(**_describe_station(row, filters, now))
 
 
 async def find_nearby_stations(

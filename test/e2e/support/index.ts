@@ -3,5 +3,3 @@ export { expect } from '@playwright/test';
 export type { App } from './app';
 export { getTownPosition } from './demoRegion';
 export { test } from './fixtures';
-export { listMail, waitForMail } from './mail';
-export { getStack } from './stack';
