@@ -1,7 +1,7 @@
 """Searches around the closures and jams that the routes found so far run into.
 
-The engine knows no traffic. Sending it only what lies on promising routes keeps the cost of a
-request independent of the number of incidents.
+The engine knows no traffic. Sending it only what lies on promising routes means that incidents
+elsewhere cost nothing, and that each round of closures and jams costs another search.
 """
 
 from collections.abc import Iterator, Sequence
