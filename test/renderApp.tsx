@@ -11,14 +11,14 @@ export async function advanceTime(durationMs = 0) {
 }
 
 /** React applies updates when an `act` ends, so each link of a chain of requests needs its own. */
-async function settle() {
+async function flushUpdates() {
   for (let round = 0; round < 5; round++) await advanceTime(10);
 }
 
 /** Presses the element with `role` and the accessible `name`, and lets the app react. */
 export async function press(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
+  await flushUpdates();
 }
 
 /** Renders the real routes at `url` with fake services and a fake API. */
@@ -34,7 +34,7 @@ export async function renderApp({
     initialUrl: url,
     wrapper: ({ children }) => <ServicesProvider value={services}>{children}</ServicesProvider>,
   });
-  await settle();
+  await flushUpdates();
   return { app, api, services };
 }
 

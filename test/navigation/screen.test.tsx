@@ -143,7 +143,7 @@ test('End asks for confirmation and then leaves the screen', async () => {
 });
 
 describe('arrival', () => {
-  async function arrive() {
+  async function driveToDestination() {
     // prettier-ignore
     await openNavigation([[[0, 0], [0, 200]]]);
     session.services.routing.findSights.mockResolvedValue([
@@ -159,7 +159,7 @@ describe('arrival', () => {
   }
 
   test('the destination can be saved as a favourite', async () => {
-    await arrive();
+    await driveToDestination();
     await pressButton('Save as favourite');
     expect(renderHook(useFavourites).result.current).toMatchObject([
       { label: 'Destination', targetType: 'ADDRESS' },
@@ -167,7 +167,7 @@ describe('arrival', () => {
   });
 
   test('a sight nearby is navigated to on foot', async () => {
-    await arrive();
+    await driveToDestination();
     await pressButton(/Münster/);
     await act(() => session.holdPosition([0, 200], 1));
     expect(session.calculateRoutes.mock.calls[0]![0]).toMatchObject({

@@ -20,20 +20,20 @@ async function openTabAt({ page }: App, index: number) {
   await page.getByRole('tab').nth(index).click();
 }
 
-async function capture(app: App, route: string, name: string) {
+async function captureScreen(app: App, route: string, name: string) {
   await app.open(route);
   await expect(app.page.getByRole('heading').first()).toBeVisible();
   await app.takeScreenshot(name);
 }
 
 test('guest screens', async ({ app }) => {
-  await capture(app, '/favourites', 'favourites-empty');
+  await captureScreen(app, '/favourites', 'favourites-empty');
   await openTabAt(app, MORE_TAB_INDEX);
   await app.takeScreenshot('more-guest');
-  await capture(app, '/settings/feedback', 'feedback');
-  await capture(app, '/settings/privacy', 'privacy');
-  await capture(app, '/settings/credits', 'credits');
-  await capture(app, '/settings', 'settings');
+  await captureScreen(app, '/settings/feedback', 'feedback');
+  await captureScreen(app, '/settings/privacy', 'privacy');
+  await captureScreen(app, '/settings/credits', 'credits');
+  await captureScreen(app, '/settings', 'settings');
   await app.page.getByRole('button', { name: /^(Language|Sprache)/ }).click();
   await app.takeScreenshot('settings-language');
 });
@@ -58,7 +58,7 @@ test('sign-in, favourites and account', async ({ app, request }) => {
   for (const index of [0, 1, 2])
     await page.getByTestId('place-row').nth(index).getByRole('button').last().click();
 
-  await capture(app, '/sign-in', 'sign-in');
+  await captureScreen(app, '/sign-in', 'sign-in');
   await page.getByRole('textbox').fill(email);
   const code = await waitForCode(email, () => page.keyboard.press('Enter'));
   const codeField = page.getByRole('textbox', { name: 'Code' });
@@ -84,7 +84,7 @@ test('sign-in, favourites and account', async ({ app, request }) => {
   );
   await page.keyboard.press('Enter');
   await app.takeScreenshot('favourites-failed');
-  await capture(app, '/account', 'account-failed');
+  await captureScreen(app, '/account', 'account-failed');
   await page.getByRole('button', { name: getStrings().failed.discard }).click();
   await app.takeScreenshot('account');
   await page.getByRole('button', { name: getStrings().delete.title }).click();
@@ -95,7 +95,7 @@ for (const name of ['member', 'expired']) {
   test(`card of ${name}@example.com`, async ({ app }) => {
     await app.open('/sign-in');
     await submitSignIn(app, `${name}@example.com`);
-    await capture(app, '/more', `more-${name}`);
+    await captureScreen(app, '/more', `more-${name}`);
     await app.page.getByRole('button', { name: getStrings().card.title }).click();
     await app.takeScreenshot(`member-card-${name}`);
   });

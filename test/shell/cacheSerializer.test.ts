@@ -1,6 +1,6 @@
 import { MAX_CACHE_LENGTH, serializeBoundedCache } from '@/api/cacheSerializer';
 
-function serialize(states) {
+function serializeStates(states) {
   const queries = states.map(({ kind = 'pins', ...state }, index) => ({
     queryKey: ['places', 'fuel', kind, index],
     state,
@@ -17,7 +17,7 @@ const parseQueries = (text) => JSON.parse(text).clientState.queries;
 test('the newest queries are kept when the cache exceeds its limit', () => {
   const data = 'x'.repeat(MAX_CACHE_LENGTH * 0.4);
 
-  const text = serialize([1, 3, 2].map((dataUpdatedAt) => ({ data, dataUpdatedAt })));
+  const text = serializeStates([1, 3, 2].map((dataUpdatedAt) => ({ data, dataUpdatedAt })));
 
   expect(parseQueries(text).map(({ state }) => state.dataUpdatedAt)).toEqual([3, 2]);
 });
@@ -26,13 +26,13 @@ test('newer pins do not displace an older list', () => {
   const data = 'x'.repeat(MAX_CACHE_LENGTH * 0.3);
   const pins = [2, 3, 4].map((dataUpdatedAt) => ({ data, dataUpdatedAt }));
 
-  const text = serialize([...pins, { kind: 'list', data, dataUpdatedAt: 1 }]);
+  const text = serializeStates([...pins, { kind: 'list', data, dataUpdatedAt: 1 }]);
 
   expect(parseQueries(text).map(({ queryKey }) => queryKey[2])).toContain('list');
 });
 
 test('one oversized query does not displace the others', () => {
-  const text = serialize([
+  const text = serializeStates([
     { data: 'x'.repeat(MAX_CACHE_LENGTH), dataUpdatedAt: 2 },
     { data: 'small', dataUpdatedAt: 1 },
   ]);
@@ -43,11 +43,11 @@ test('one oversized query does not displace the others', () => {
 test("a full cache of 3-byte characters stays below Android's 2 MB row limit", () => {
   const states = Array.from({ length: 500 }, () => ({ data: '€'.repeat(5000), dataUpdatedAt: 1 }));
 
-  expect(Buffer.byteLength(serialize(states))).toBeLessThan(1_600_000);
+  expect(Buffer.byteLength(serializeStates(states))).toBeLessThan(1_600_000);
 });
 
 test('data survives a failed refetch, without the error', () => {
-  const text = serialize([
+  const text = serializeStates([
     { data: 'cached', dataUpdatedAt: 1, status: 'error', error: new Error() },
   ]);
 

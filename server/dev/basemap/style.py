@@ -58,12 +58,12 @@ def build_style(scheme: ColorScheme, tile_url_template: str) -> dict[str, Any]:
 
 
 def _build_area_layers(palette: Palette) -> list[Layer]:
-    river_width = _interpolate({8: 0.6, 12: 2, 16: 16, 19: 90})
-    land_opacity = _interpolate({7: 0.45, 11: 1})
+    river_width = _interpolate_by_zoom({8: 0.6, 12: 2, 16: 16, 19: 90})
+    land_opacity = _interpolate_by_zoom({7: 0.45, 11: 1})
     building_paint = {
         "fill-color": palette.building,
         "fill-outline-color": palette.building_outline,
-        "fill-opacity": _interpolate({14: 0, 14.6: 1}),
+        "fill-opacity": _interpolate_by_zoom({14: 0, 14.6: 1}),
     }
     return [
         *(
@@ -81,7 +81,7 @@ def _build_area_layers(palette: Palette) -> list[Layer]:
 
 def _build_line_layers(palette: Palette) -> list[Layer]:
     def build_dashed_layer(source_layer: str, kind: str, color: str, dashes: list[float]) -> Layer:
-        width = _interpolate({8: 0.9, 14: 1.2, 18: 2.4})
+        width = _interpolate_by_zoom({8: 0.9, 14: 1.2, 18: 2.4})
         paint = {"line-color": color, "line-width": width, "line-dasharray": dashes}
         return _build_layer("line", source_layer, kind, paint)
 
@@ -89,11 +89,11 @@ def _build_line_layers(palette: Palette) -> list[Layer]:
     opacity = ["case", ["get", "is_tunnel"], 0.4, 1]
     for kind, road in ROAD_STYLES.items():
         fill_color, casing_color = palette.roads[road.tier]
-        width = _interpolate(road.widths)
+        width = _interpolate_by_zoom(road.widths)
         casing_paint = {
             "line-color": casing_color,
             "line-gap-width": width,
-            "line-width": _interpolate(
+            "line-width": _interpolate_by_zoom(
                 MINOR_CASING_WIDTHS if road.tier == "minor" else CASING_WIDTHS
             ),
             "line-opacity": opacity,
@@ -126,7 +126,7 @@ def _build_label_layers(palette: Palette) -> list[Layer]:
         layout: dict[str, Any] = {
             "text-field": ["coalesce", ["get", "name"], ["get", "ref"], ""],
             "text-font": [f"Inter {font}"],
-            "text-size": _interpolate(sizes),
+            "text-size": _interpolate_by_zoom(sizes),
         }
         if source_layer == "place":
             sort_key = ["-", ["get", "population"]]
@@ -175,6 +175,6 @@ def _build_layer(
     }
 
 
-def _interpolate(values_by_zoom: Mapping[Any, float]) -> Expression:
+def _interpolate_by_zoom(values_by_zoom: Mapping[Any, float]) -> Expression:
     stops = [item for stop in values_by_zoom.items() for item in stop]
     return ["interpolate", ["exponential", 1.4], ["zoom"], *stops]

@@ -20,7 +20,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
   const { mutate: sendCode, isPending, error, reset } = useSendCode();
   const email = text.trim();
 
-  function submit(): void {
+  function submitEmail(): void {
     if (email && !isPending) sendCode(email, { onSuccess: () => onCodeSent(email) });
   }
 
@@ -37,7 +37,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
           label={t('signIn.sendCode')}
           disabled={!email}
           loading={isPending}
-          onPress={submit}
+          onPress={submitEmail}
         />
       }
     >
@@ -51,7 +51,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
           setText(value);
           if (error) reset();
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitEmail}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

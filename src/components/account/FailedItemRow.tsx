@@ -19,7 +19,7 @@ export function FailedItemRow({ item }: { item: FailedItem }): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const reason = t(item.errorCode === 'LIMIT_REACHED' ? 'failed.limitReached' : 'failed.rejected');
 
-  function retry(): void {
+  function retryUpload(): void {
     item.requeue();
     requestSync();
   }
@@ -33,7 +33,7 @@ export function FailedItemRow({ item }: { item: FailedItem }): ReactNode {
           variant="secondary"
           size="small"
           className="flex-1"
-          onPress={retry}
+          onPress={retryUpload}
         />
         <Button
           label={t('failed.discard')}

@@ -26,7 +26,7 @@ export function FilterSheet({ category, center, onClose }: FilterSheetProps): Re
   const radiusKm = useRadiusKm(category);
   const { totalCount, isTotalCountCapped } = usePlaceList(category, filters, center, radiusKm);
 
-  function reset(): void {
+  function resetFilters(): void {
     category.resetFilters();
     setRadius(category.layer, category.defaultRadiusKm);
   }
@@ -38,7 +38,7 @@ export function FilterSheet({ category, center, onClose }: FilterSheetProps): Re
       title={t('filters.title')}
       footer={
         <View className="flex-row gap-2">
-          <Button label={t('common:actions.reset')} variant="neutral" onPress={reset} />
+          <Button label={t('common:actions.reset')} variant="neutral" onPress={resetFilters} />
           <Button
             label={
               totalCount === undefined

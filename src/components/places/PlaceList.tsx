@@ -89,7 +89,7 @@ export function PlaceList({
   const [isRefreshing, setIsRefreshing] = useState(false);
   useWatchedArea(useMemo(() => getBoundsAround(center, radiusKm * 1000), [center, radiusKm]));
 
-  async function refresh(): Promise<void> {
+  async function refreshList(): Promise<void> {
     setIsRefreshing(true);
     await list.refetch();
     setIsRefreshing(false);
@@ -129,7 +129,7 @@ export function PlaceList({
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={list.fetchNextPage}
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={refreshList}
         ListHeaderComponent={
           <View className="flex-row items-center justify-between gap-2 px-5 pb-2">
             <Text variant="footnote" color="secondary" className="shrink">

@@ -28,7 +28,7 @@ export function PlaceOverview({ place, address }: PlaceOverviewProps): ReactNode
   const position = useCoarsePosition(50);
   const coordinates = formatCoordinates(place);
 
-  function navigate(): void {
+  function navigateToPlace(): void {
     closePlace();
     navigateTo(place);
   }
@@ -63,7 +63,12 @@ export function PlaceOverview({ place, address }: PlaceOverviewProps): ReactNode
         <IconButton icon={Share2} label={t('sheet.share')} color="secondary" onPress={sharePlace} />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button icon={Navigation} label={t('sheet.navigate')} className="grow" onPress={navigate} />
+        <Button
+          icon={Navigation}
+          label={t('sheet.navigate')}
+          className="grow"
+          onPress={navigateToPlace}
+        />
         <AddStopButton place={place} className="grow" />
       </View>
     </View>

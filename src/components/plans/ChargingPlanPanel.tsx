@@ -16,7 +16,7 @@ export function ChargingPlanPanel(route: PlannedRoute): ReactNode {
   const levels = usePlanSettingsStore((settings) => settings.charging);
   const query = useChargingPlan(route, levels);
 
-  function summarize({ stops, chargingS }: ChargingPlan): string {
+  function summarizePlan({ stops, chargingS }: ChargingPlan): string {
     const stop = stops[0]!;
     return t('charging.summary', {
       count: stops.length,
@@ -54,6 +54,11 @@ export function ChargingPlanPanel(route: PlannedRoute): ReactNode {
   }
 
   return (
-    <PlanPanel kind="charging" query={query} summarize={summarize} renderWorking={renderWorking} />
+    <PlanPanel
+      kind="charging"
+      query={query}
+      summarize={summarizePlan}
+      renderWorking={renderWorking}
+    />
   );
 }

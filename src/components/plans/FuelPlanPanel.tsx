@@ -19,7 +19,7 @@ export function FuelPlanPanel(route: PlannedRoute): ReactNode {
   const formatAmount = (amount: number) =>
     formatFuelAmount(amount, route.request.profile.fuelType, formatters);
 
-  function summarize({ stops, cost, saving }: FuelPlan): string {
+  function summarizePlan({ stops, cost, saving }: FuelPlan): string {
     const stop = stops[0]!;
     const isSaving = saving !== null && canClaimSaving(saving, stops);
     return t(isSaving ? 'fuel.saves' : 'fuel.costs', {
@@ -67,6 +67,6 @@ export function FuelPlanPanel(route: PlannedRoute): ReactNode {
   }
 
   return (
-    <PlanPanel kind="fuel" query={query} summarize={summarize} renderWorking={renderWorking} />
+    <PlanPanel kind="fuel" query={query} summarize={summarizePlan} renderWorking={renderWorking} />
   );
 }

@@ -20,7 +20,7 @@ export interface SearchActions {
 export function useSearchActions(picker: PlacePicker | null): SearchActions {
   const hasSelected = useRef(false);
 
-  function select({ label, lat, lng }: PickedPlace, target?: FavouriteTarget): void {
+  function applySelection({ label, lat, lng }: PickedPlace, target?: FavouriteTarget): void {
     if (hasSelected.current) return;
     hasSelected.current = true;
     Keyboard.dismiss();
@@ -33,9 +33,9 @@ export function useSearchActions(picker: PlacePicker | null): SearchActions {
   return {
     selectResult(result) {
       addRecentPlace(result);
-      select(result, createResultTarget(result));
+      applySelection(result, createResultTarget(result));
     },
-    selectFavourite: (favourite) => select(favourite, favourite),
-    selectCurrentPosition: (place) => select(place),
+    selectFavourite: (favourite) => applySelection(favourite, favourite),
+    selectCurrentPosition: (place) => applySelection(place),
   };
 }

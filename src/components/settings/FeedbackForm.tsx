@@ -56,7 +56,7 @@ export function FeedbackForm({ onSubmitted }: FeedbackFormProps): ReactNode {
   const length = countCharacters(draft.trim());
   const isTooLong = length > MAX_FEEDBACK_LENGTH;
 
-  function submit(): void {
+  function submitForm(): void {
     queueFeedbackDraft();
     requestSync();
     showToast(t('feedback.thanks'));
@@ -76,7 +76,11 @@ export function FeedbackForm({ onSubmitted }: FeedbackFormProps): ReactNode {
           isTooLong ? t('feedback.tooLong', { count: length - MAX_FEEDBACK_LENGTH }) : undefined
         }
       />
-      <Button label={t('feedback.send')} disabled={length === 0 || isTooLong} onPress={submit} />
+      <Button
+        label={t('feedback.send')}
+        disabled={length === 0 || isTooLong}
+        onPress={submitForm}
+      />
       <UnsentFeedback />
     </View>
   );

@@ -35,7 +35,7 @@ export function SaveRouteButton({ request }: { request: RouteRequest }): ReactNo
   const isSaved =
     editedRoute !== undefined && hashKey([editedRoute.request]) === hashKey([request]);
 
-  function save(routeId?: string): void {
+  function submitRoute(routeId?: string): void {
     if (!trimmedName) return;
     setSavedRouteId(saveRoute({ id: routeId, name: trimmedName, request }).id);
     setName(null);
@@ -58,20 +58,20 @@ export function SaveRouteButton({ request }: { request: RouteRequest }): ReactNo
           selectTextOnFocus
           error={trimmedName ? undefined : t('save.nameRequired')}
           onChangeText={setName}
-          onSubmitEditing={() => save(editedRoute?.id)}
+          onSubmitEditing={() => submitRoute(editedRoute?.id)}
         />
         <View className="gap-2">
           <Button
             label={t(editedRoute ? 'save.update' : 'save.title')}
             disabled={!trimmedName}
-            onPress={() => save(editedRoute?.id)}
+            onPress={() => submitRoute(editedRoute?.id)}
           />
           {editedRoute && (
             <Button
               label={t('save.asNew')}
               variant="neutral"
               disabled={!trimmedName}
-              onPress={() => save()}
+              onPress={() => submitRoute()}
             />
           )}
         </View>
